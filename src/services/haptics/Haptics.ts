@@ -1,0 +1,4 @@
+export interface Haptics {
+  playTick(): void;
+  playStrongImpact(): void;
+}

@@ -1,0 +1,58 @@
+import { isUnlockRequestRecent } from '../../domain/unlockWindow';
+import type { ScreenTimeEvent } from '../../types/screenTime';
+import { deviceInfoRead } from '../slices/deviceSlice';
+import { unlockRequested, updateChecked } from '../slices/sessionSlice';
+import type { AppThunk } from '../store';
+import { checkAuthorization, readNotificationPermission } from './permissions';
+import { loadData } from './storage';
+import { syncState } from './syncState';
+
+function consumeUnlockRequest(): AppThunk {
+  return async (dispatch, _getState, { clock, screenTime }) => {
+    const requestedAt = await screenTime
+      .consumeUnlockRequest()
+      .catch(() => null);
+    if (
+      requestedAt !== null &&
+      isUnlockRequestRecent(requestedAt, clock.getNow())
+    ) {
+      dispatch(unlockRequested());
+    }
+  };
+}
+
+/** Reads everything that can change while the app is not active. */
+function activateApp(updateData: AppThunk<unknown>): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    dispatch(deviceInfoRead(device.getInfo()));
+    await dispatch(readNotificationPermission());
+    await dispatch(updateData);
+    await dispatch(consumeUnlockRequest());
+    await dispatch(checkAuthorization());
+  };
+}
+
+export function handleLaunch(): AppThunk {
+  return activateApp(loadData());
+}
+
+export function handleForeground(): AppThunk {
+  return activateApp(syncState());
+}
+
+export function handleScreenTimeEvent(event: ScreenTimeEvent): AppThunk {
+  return event === 'authRevoked' ? checkAuthorization() : syncState();
+}
+
+export function handleUnlockRequestPress(): AppThunk {
+  return async dispatch => {
+    await dispatch(syncState());
+    dispatch(unlockRequested());
+  };
+}
+
+export function checkForUpdate(): AppThunk {
+  return async (dispatch, _getState, { api }) => {
+    dispatch(updateChecked(await api.fetchAvailableUpdate()));
+  };
+}

@@ -1,0 +1,115 @@
+import type {
+  StoredData,
+  StoredKey,
+  UnreadableKey,
+} from '../../types/storedData';
+import type { KeyValueStorage } from './KeyValueStorage';
+import {
+  decodeValue,
+  encodeValue,
+  getStorageKey,
+  type DecodeResult,
+} from './storageFormat';
+
+/**
+ * AsyncStorage has no transaction across keys. Each key is derived only from the keys before it,
+ * so the next sync completes a save that a kill interrupted.
+ */
+const WRITE_ORDER: StoredKey[] = [
+  'settings',
+  'unlockWindows',
+  'dayRecords',
+  'streak',
+  'eventLog',
+];
+
+export class StorageWriteError extends Error {
+  constructor(key: StoredKey, cause: unknown) {
+    super(`Failed to write storage key "${key}"`, { cause });
+    this.name = 'StorageWriteError';
+  }
+}
+
+export type LoadResult =
+  | { isReadable: true; data: StoredData }
+  | { isReadable: false; unreadableKeys: UnreadableKey[] };
+
+/** Reads and writes `StoredData`, and tracks which values are already in storage. */
+export class DataRepository {
+  private readonly storage: KeyValueStorage;
+  private readonly savedValues = new Map<StoredKey, unknown>();
+
+  constructor(storage: KeyValueStorage) {
+    this.storage = storage;
+  }
+
+  /** An absent key takes its value from `initialData`. An unreadable key never does. */
+  async load(initialData: StoredData): Promise<LoadResult> {
+    const data = { ...initialData };
+    const unreadableKeys: UnreadableKey[] = [];
+    const loadKey = async <Key extends StoredKey>(key: Key) => {
+      const result = await this.readValue(key, initialData[key]);
+      if (result.isReadable) {
+        data[key] = result.value;
+        this.savedValues.set(key, result.value);
+      } else {
+        unreadableKeys.push({ key, cause: result.cause });
+      }
+    };
+    await Promise.all(WRITE_ORDER.map(loadKey));
+    return unreadableKeys.length === 0
+      ? { isReadable: true, data }
+      : { isReadable: false, unreadableKeys };
+  }
+
+  /** Writes the values of `data` that are not the ones last read or written. */
+  async save(data: Partial<StoredData>): Promise<void> {
+    for (const key of WRITE_ORDER) {
+      const value = data[key];
+      if (value !== undefined && value !== this.savedValues.get(key)) {
+        await wrapWriteError(
+          key,
+          this.storage.setItem(getStorageKey(key), encodeValue(value)),
+        );
+        this.savedValues.set(key, value);
+      }
+    }
+  }
+
+  async removeKeys(keys: StoredKey[]): Promise<void> {
+    for (const key of keys) {
+      await wrapWriteError(key, this.storage.removeItem(getStorageKey(key)));
+      this.savedValues.delete(key);
+    }
+  }
+
+  /** Removes `settings` last, so that Welcome never appears while other data remains. */
+  removeAllKeys(): Promise<void> {
+    return this.removeKeys([...WRITE_ORDER].reverse());
+  }
+
+  private async readValue<Key extends StoredKey>(
+    key: Key,
+    initialValue: StoredData[Key],
+  ): Promise<DecodeResult<Key>> {
+    try {
+      const json = await this.storage.getItem(getStorageKey(key));
+      return json === null
+        ? { isReadable: true, value: initialValue }
+        : decodeValue(key, json);
+    } catch {
+      return { isReadable: false, cause: 'readFailed' };
+    }
+  }
+}
+
+async function wrapWriteError(
+  key: StoredKey,
+  write: Promise<void>,
+): Promise<void> {
+  try {
+    await write;
+  } catch (cause) {
+    throw new StorageWriteError(key, cause);
+  }
+}

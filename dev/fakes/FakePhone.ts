@@ -144,4 +144,16 @@ export class FakePhone {
       this.services.notifier.unlockRequestPresses.emit();
     }
   }
+
+  private getNextEventMs(): number {
+    const { nowMs, policy, windowWarning } = this.state;
+    const scheduledTimesMs = [
+      policy?.unlockWindow?.endsAt,
+      windowWarning?.fireAt,
+    ]
+      .filter(timestamp => timestamp !== undefined)
+      .map(timestamp => Date.parse(timestamp))
+      .filter(timeMs => timeMs > nowMs);
+    return Math.min(getNextMidnight(nowMs).valueOf(), ...scheduledTimesMs);
+  }
 }

@@ -6,10 +6,8 @@ export function applyChanges<T extends object>(
   target: T,
   changes: Partial<NoInfer<T>>,
 ): T {
-  for (const key in changes) {
-    if (changes[key] !== target[key]) {
-      return { ...target, ...changes };
-    }
-  }
-  return target;
+  const keys = Object.keys(changes) as (keyof T)[];
+  return keys.some(key => changes[key] !== target[key])
+    ? { ...target, ...changes }
+    : target;
 }

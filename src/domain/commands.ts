@@ -141,7 +141,7 @@ export function revokeAccess(
     : logCommand(
         revokedData,
         'selectionChanged',
-        'Cleared, as Screen Time access was turned off',
+        'Access was turned off',
         context,
       );
 }

@@ -11,7 +11,7 @@ import { formatDuration } from '../utils/format';
 import { getBlockState, getShieldRule, isShielded } from './blockState';
 import { getNextMidnight, toDateKey } from './calendar';
 import { findDayRecord } from './dayRecords';
-import { appendEvents, type LogEvent } from './eventLog';
+import { appendEvents, compareByTime, type LogEvent } from './eventLog';
 import type { RuleContext } from './RuleContext';
 import { findReachedAt, getUsedMin } from './usage';
 
@@ -174,7 +174,7 @@ export function logDerivedEvents(
     ...deriveWindowEndEvents(data, period),
     ...changes.flatMap(change => deriveRecordEvents(change, period)),
     ...deriveShieldEvents(data, usages, period),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  ].sort(compareByTime);
   return appendEvents(
     removeFalseEntries(data.eventLog, changes),
     events,

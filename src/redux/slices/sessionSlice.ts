@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AvailableUpdate } from '../../services/api/ApiClient';
 import type { UnreadableKey } from '../../types/storedData';
-import type { FailureSource } from '../failure';
+import type { FailureSource } from '../../types/failure';
 
 interface SessionState {
   loadStatus: 'loading' | 'ready' | 'unreadable';

@@ -8,7 +8,8 @@ import type {
   UnlockDurationMin,
 } from '../../types/storedData';
 import { applyChanges } from '../../utils/applyChanges';
-import { captureFailure, type FailureSource } from '../failure';
+import type { FailureSource } from '../../types/failure';
+import { captureFailure } from '../captureFailure';
 import { dataChanged, selectStoredData } from '../slices/dataSlice';
 import type { AppThunk } from '../store';
 import { applyPolicy, importUsage, runSync } from './syncSteps';

@@ -1,11 +1,22 @@
 import { isUnlockRequestRecent } from '../../domain/unlockWindow';
 import type { ScreenTimeEvent } from '../../types/screenTime';
+import { selectBlockState } from '../slices/dataSlice';
 import { deviceInfoRead } from '../slices/deviceSlice';
 import { unlockRequested, updateChecked } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
 import { checkAuthorization, readNotificationPermission } from './permissions';
 import { loadData } from './storage';
 import { syncState } from './syncState';
+
+/** A request from the pause screen is dropped unless the apps are still paused. */
+export function handleUnlockRequest(): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(syncState());
+    if (selectBlockState(getState()) === 'paused') {
+      dispatch(unlockRequested());
+    }
+  };
+}
 
 function consumeUnlockRequest(): AppThunk {
   return async (dispatch, _getState, { clock, screenTime }) => {
@@ -16,7 +27,7 @@ function consumeUnlockRequest(): AppThunk {
       requestedAt !== null &&
       isUnlockRequestRecent(requestedAt, clock.getNow())
     ) {
-      dispatch(unlockRequested());
+      await dispatch(handleUnlockRequest());
     }
   };
 }
@@ -25,7 +36,7 @@ function consumeUnlockRequest(): AppThunk {
 function activateApp(updateData: AppThunk<unknown>): AppThunk {
   return async (dispatch, _getState, { device }) => {
     dispatch(deviceInfoRead(device.getInfo()));
-    await dispatch(readNotificationPermission());
+    dispatch(readNotificationPermission());
     await dispatch(updateData);
     await dispatch(consumeUnlockRequest());
     await dispatch(checkAuthorization());
@@ -42,13 +53,6 @@ export function handleForeground(): AppThunk {
 
 export function handleScreenTimeEvent(event: ScreenTimeEvent): AppThunk {
   return event === 'authRevoked' ? checkAuthorization() : syncState();
-}
-
-export function handleUnlockRequestPress(): AppThunk {
-  return async dispatch => {
-    await dispatch(syncState());
-    dispatch(unlockRequested());
-  };
 }
 
 export function checkForUpdate(): AppThunk {

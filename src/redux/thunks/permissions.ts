@@ -1,5 +1,5 @@
 import type { AuthorizationResult } from '../../types/screenTime';
-import { captureFailure } from '../failure';
+import { captureFailure } from '../captureFailure';
 import { selectSettings } from '../slices/dataSlice';
 import {
   notificationPermissionRead,
@@ -69,11 +69,13 @@ export function configureNotifications(): AppThunk {
   };
 }
 
-/** A failed read keeps the last known permission, so that it cannot block a sync. */
+/** Queued, so that the next sync builds the policy from it. A failed read keeps the last value. */
 export function readNotificationPermission(): AppThunk {
-  return async (dispatch, _getState, { notifier }) => {
-    await captureFailure(async () =>
-      dispatch(notificationPermissionRead(await notifier.getPermission())),
+  return async (dispatch, _getState, { notifier, queue }) => {
+    await captureFailure(() =>
+      queue.enqueue(async () =>
+        dispatch(notificationPermissionRead(await notifier.getPermission())),
+      ),
     );
   };
 }

@@ -1,5 +1,5 @@
 import { createInitialData } from '../../domain/initialData';
-import { captureFailure } from '../failure';
+import { captureFailure } from '../captureFailure';
 import { dataChanged } from '../slices/dataSlice';
 import {
   loadFailed,

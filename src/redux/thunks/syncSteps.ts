@@ -6,7 +6,7 @@ import { buildShieldPolicy } from '../../domain/shieldPolicy';
 import { buildWindowWarning } from '../../domain/warnings';
 import type { DailyUsage } from '../../types/screenTime';
 import type { StoredData } from '../../types/storedData';
-import { captureFailure } from '../failure';
+import { captureFailure } from '../captureFailure';
 import { dataChanged, selectStoredData } from '../slices/dataSlice';
 import { selectNotificationPermission } from '../slices/deviceSlice';
 import { selectLoadStatus, syncFinished } from '../slices/sessionSlice';

@@ -1,6 +1,5 @@
 import { StorageWriteError } from '../services/storage/DataRepository';
-
-export type FailureSource = 'storage' | 'screenTime';
+import type { FailureSource } from '../types/failure';
 
 /** Runs `task` and resolves with the source of its failure, or null if it succeeded. */
 export async function captureFailure(

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/layout';
+import { IconButton } from './IconButton';
+import { SetupProgress } from './SetupProgress';
+
+export function BackHeader({ setupStep }: { setupStep?: number }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+      {setupStep !== undefined && <SetupProgress currentStep={setupStep} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tight,
+    paddingTop: SPACING.small,
+    paddingLeft: SPACING.small,
+    paddingRight: SPACING.gutter,
+  },
+});

@@ -1,0 +1,38 @@
+import { isDayOverLimit } from '../../domain/dayRecords';
+import {
+  selectDayRecords,
+  selectSettings,
+  selectStreak,
+  selectTodayRecord,
+} from '../../redux/slices/dataSlice';
+import type { RootState } from '../../redux/store';
+import { formatLongDuration } from '../../utils/format';
+
+/** Returns what today means for the streak, or null when the streak simply continues. */
+export function selectStreakNote(state: RootState): string | null {
+  const record = selectTodayRecord(state);
+  const { selectionToken, dailyLimitMin } = selectSettings(state);
+  if (record === null || selectionToken === null) {
+    return 'Days without a limit leave your streak as it is.';
+  }
+
+  const limitText = formatLongDuration(record.limitMin);
+  const isOver = isDayOverLimit(record);
+  if (dailyLimitMin > record.limitMin) {
+    const nextStep = isOver
+      ? 'A new streak starts tomorrow.'
+      : 'Stay under that to keep the day.';
+    return `You raised the limit, but today is still judged by ${limitText}. ${nextStep}`;
+  }
+  if (isOver) {
+    return 'You reached the limit. A new streak starts tomorrow.';
+  }
+  if (selectStreak(state).current > 0) {
+    return null;
+  }
+  const greeting =
+    selectDayRecords(state)[0] === record
+      ? 'This is day one.'
+      : 'Today is a fresh start.';
+  return `${greeting} Stay under ${limitText} and your streak begins at midnight.`;
+}

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useAppDispatch } from '../../redux/hooks';
+import { requestAuthorization } from '../../redux/thunks/permissions';
+import {
+  AUTHORIZATION_PROBLEMS,
+  type AuthorizationProblem,
+} from './authorizationProblems';
+
+const TIMEOUT_MS = 10_000;
+
+/** A request that timed out stays pending, so a late answer still counts. */
+export function useAuthorizationRequest(onApproved: () => void) {
+  const dispatch = useAppDispatch();
+  const [status, setStatus] = useState<
+    'idle' | 'waiting' | AuthorizationProblem
+  >('idle');
+
+  useEffect(() => {
+    if (status === 'waiting') {
+      const timer = setTimeout(() => setStatus('timedOut'), TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [status]);
+
+  async function sendRequest() {
+    setStatus('waiting');
+    const outcome = await dispatch(requestAuthorization());
+    if (outcome === 'approved') {
+      setStatus('idle');
+      onApproved();
+    } else {
+      setStatus(outcome);
+    }
+  }
+
+  return {
+    sendRequest,
+    isWaiting: status === 'waiting',
+    problem:
+      status === 'idle' || status === 'waiting'
+        ? null
+        : AUTHORIZATION_PROBLEMS[status],
+  };
+}

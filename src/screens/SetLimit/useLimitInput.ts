@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { LIMIT_RANGE } from '../../constants/rules';
+import {
+  normalizeLimit,
+  parseLimitInput,
+  type LimitAdjustment,
+  type LimitInputProblem,
+} from '../../domain/limitInput';
+
+function describeInput(
+  reason: LimitAdjustment | LimitInputProblem,
+  limitMin: number,
+): string {
+  const messages = {
+    empty: `No number was entered, so the limit stays at ${limitMin}.`,
+    notWholeMinutes: `That is not a whole number of minutes, so the limit stays at ${limitMin}.`,
+    raisedToLowest: `The shortest limit is ${limitMin} minutes.`,
+    loweredToHighest: `The longest limit is ${limitMin} minutes.`,
+    roundedToStep: `Limits go in steps of ${LIMIT_RANGE.stepMin}, so that makes ${limitMin}.`,
+  };
+  return messages[reason];
+}
+
+export type LimitInput = ReturnType<typeof useLimitInput>;
+
+/** The limit being edited. `limitMin` is always legal, also while other text is being typed. */
+export function useLimitInput(initialLimitMin: number) {
+  const [previousLimitMin, setPreviousLimitMin] = useState(initialLimitMin);
+  const [typedText, setTypedText] = useState(String(initialLimitMin));
+  const [isTyping, setIsTyping] = useState(false);
+
+  const parsed = parseLimitInput(typedText);
+  const limitMin = parsed.isValid ? parsed.limitMin : previousLimitMin;
+  const reason = parsed.isValid ? parsed.adjustment : parsed.problem;
+
+  return {
+    limitMin,
+    text: isTyping ? typedText : String(limitMin),
+    message: reason && describeInput(reason, limitMin),
+    isTextValid: parsed.isValid,
+
+    changeText(text: string) {
+      setIsTyping(true);
+      setTypedText(text);
+    },
+
+    /** Shows `limitMin` in the field and keeps the message about the typed text. */
+    finishTyping() {
+      setIsTyping(false);
+      setPreviousLimitMin(limitMin);
+    },
+
+    selectLimit(requestedMin: number) {
+      const selectedMin = normalizeLimit(requestedMin);
+      setIsTyping(false);
+      setPreviousLimitMin(selectedMin);
+      setTypedText(String(selectedMin));
+    },
+
+    /** False while the field shows text that is not a number. */
+    canSave: parsed.isValid || !isTyping,
+  };
+}

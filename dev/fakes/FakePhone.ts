@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { getNextMidnight, toDateKey } from '../../src/domain/calendar';
+import type { DateKey } from '../../src/types/primitives';
 import { FakeClock } from './FakeClock';
 import { FakeDevice } from './FakeDevice';
 import { FakeExtensions } from './FakeExtensions';
@@ -86,16 +87,18 @@ export class FakePhone {
       const date = toDateKey(this.state.nowMs);
       this.advanceClock(1);
       if (!wasShielded) {
-        const { trueUsageMin } = this.state;
-        this.store.update({
-          trueUsageMin: {
-            ...trueUsageMin,
-            [date]: (trueUsageMin[date] ?? 0) + 1,
-          },
-        });
-        this.extensions.runMonitorCallback('thresholdReached');
+        this.countUsageMinute(date);
       }
     }
+  }
+
+  /** Counts a minute that has already passed. */
+  countUsageMinute(date: DateKey): void {
+    const { trueUsageMin } = this.state;
+    this.store.update({
+      trueUsageMin: { ...trueUsageMin, [date]: (trueUsageMin[date] ?? 0) + 1 },
+    });
+    this.extensions.runMonitorCallback('thresholdReached');
   }
 
   /** Starts the app, or brings it to the foreground. */

@@ -40,7 +40,7 @@ export function DeviceTab({ hasFrame }: { hasFrame: boolean }) {
     <>
       <SwitchRow
         title="Running clock"
-        hint="Time passes, and counts while the chat app is open."
+        hint="Real time, counted in the chat app."
         isOn={isClockRunning}
         testID="panel-clock-running"
         onChange={isOn => simulator.update({ isClockRunning: isOn })}

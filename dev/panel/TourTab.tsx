@@ -107,7 +107,7 @@ export function TourTab() {
       <Step
         number={4}
         title="Hold for more, then let it run out"
-        hint="Ask on the pause screen, press the banner, hold for 3 s."
+        hint="Ask there, tap the banner and hold the button."
       >
         <PanelButton
           label="Clock +15m"

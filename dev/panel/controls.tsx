@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minWidth: 46,
     minHeight: 32,
-    paddingHorizontal: 11,
+    paddingHorizontal: 9,
     borderRadius: 16,
     borderWidth: 1,
   },

@@ -1,6 +1,7 @@
 import { memo, useSyncExternalStore } from 'react';
 import { App } from '../../src/App';
 import { useSimulator } from '../simulator/SimulatorContext';
+import { RenderFaultProvider } from './RenderFaultProvider';
 
 /** Memoized, so that only a cold launch renders `<App>` again. */
 export const AppHost = memo(function AppHostContent() {
@@ -9,5 +10,9 @@ export const AppHost = memo(function AppHostContent() {
     simulator.changes.subscribe,
     () => simulator.appProcess,
   );
-  return <App key={id} services={services} />;
+  return (
+    <RenderFaultProvider>
+      <App key={id} services={services} />
+    </RenderFaultProvider>
+  );
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { PALETTES } from '../../src/constants/palette';
 import type { SystemDialog } from '../fakes/PhoneStore';
 import { useSimulatorState } from '../simulator/SimulatorContext';
 import { selectForegroundApp } from '../simulator/simulatorState';
@@ -26,7 +27,8 @@ function Dialog({ dialog }: { dialog: SystemDialog }) {
 
 /** Tilmorrow, and everything that iOS would draw over it but the status bar and home indicator. */
 export function SimulatedScreen() {
-  const colors = SYSTEM_COLORS[useForegroundScheme()];
+  const scheme = useForegroundScheme();
+  const launchScreenColor = PALETTES[scheme].background;
   const foregroundApp = useSimulatorState(selectForegroundApp);
   const isAppRunning = useSimulatorState(
     ({ phone }) => phone.appState !== 'terminated',
@@ -35,11 +37,11 @@ export function SimulatedScreen() {
   const isAppCovered = foregroundApp !== 'tilmorrow' || dialog !== null;
 
   return (
-    <SystemColorsContext value={colors}>
+    <SystemColorsContext value={SYSTEM_COLORS[scheme]}>
       <View
         testID="tilmorrow-app"
         aria-hidden={isAppCovered}
-        style={[styles.app, { backgroundColor: colors.background }]}
+        style={[styles.app, { backgroundColor: launchScreenColor }]}
       >
         {isAppRunning && <AppHost />}
       </View>

@@ -6,7 +6,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PALETTES, type Palette } from '../constants/palette';
 import { useAppSelector } from '../redux/hooks';
 import { selectSettings } from '../redux/slices/dataSlice';
@@ -48,12 +48,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     [isDark, isMotionReduced],
   );
 
-  return (
-    <ThemeContext value={theme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

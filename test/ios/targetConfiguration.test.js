@@ -55,6 +55,12 @@ describe('Tilmorrow.xcconfig', () => {
     expect(xcconfig).toContain('IPHONEOS_DEPLOYMENT_TARGET = 17.4\n');
     expect(readText('Podfile')).toContain("platform :ios, '17.4'");
   });
+
+  it('gives each configuration and version its own source map', () => {
+    expect(findCaptures(xcconfig, /^SOURCEMAP_FILE = (.+)/gm)).toEqual([
+      '$(SRCROOT)/build/$(CONFIGURATION)-$(MARKETING_VERSION)-$(CURRENT_PROJECT_VERSION).jsbundle.map',
+    ]);
+  });
 });
 
 describe.each(TARGET_NAMES)('%s', targetName => {

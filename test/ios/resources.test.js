@@ -76,7 +76,7 @@ it("has the launch screen's color in the asset catalog", () => {
 it("gives the window the launch screen's color", () => {
   const { UIColorName } = infoPlist.UILaunchScreen;
 
-  expect(readText('Tilmorrow/SceneDelegate.swift')).toContain(
+  expect(readText('Tilmorrow/AppDelegate.swift')).toContain(
     `UIColor(named: "${UIColorName}")`,
   );
 });

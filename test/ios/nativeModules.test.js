@@ -131,6 +131,20 @@ describe.each(['Device', 'ScreenTime'])('the %s adapter', moduleName => {
       findCaptures(swiftSource, /@objc\(([\w:]+)\)\s+public (?:static )?func/g),
     );
   });
+
+  it('imports UIKit before Tilmorrow-Swift.h, which declares the delegates', () => {
+    expect(adapter).toMatch(
+      /#import <UIKit\/UIKit\.h>.*#import "Tilmorrow-Swift\.h"/s,
+    );
+  });
+});
+
+it('exposes only superclasses that the adapters import in Tilmorrow-Swift.h', () => {
+  const nonPrivateClassPattern = /^(?:public )?(?:final )?class \w+: (\w+)/gm;
+
+  expect(
+    findCaptures(readSwiftSource('Tilmorrow'), nonPrivateClassPattern),
+  ).toEqual(['NSObject', 'UIResponder']);
 });
 
 describe('the values that Swift sends to JavaScript', () => {

@@ -2,7 +2,7 @@ const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./e2e/support/findChromium');
 
 // Differs from the default of `npm run dev`, so that both can run at once.
-const PORT = process.env.PORT || '8091';
+const PORT = process.env.PORT || '8190';
 const BASE_URL = `http://127.0.0.1:${PORT}`;
 
 module.exports = defineConfig({

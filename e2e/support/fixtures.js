@@ -3,7 +3,7 @@ const { test: baseTest, expect } = require('@playwright/test');
 // The first page load waits for Metro to build the bundle with an empty cache.
 const BUNDLE_TIMEOUT_MS = 300_000;
 
-/** Also serves as a reload that waits for the bundle. */
+/** Loads or reloads the preview and waits for its bundle. */
 async function loadPreview(page) {
   await page.goto('/', { waitUntil: 'domcontentloaded' });
   const phoneScreen = page.getByTestId('phone-screen');

@@ -39,7 +39,7 @@ export function AppIcon({
 export function TilmorrowIcon({ size }: { size: number }) {
   return (
     <Image
-      source={require('../../ios/Tilmorrow/Assets.xcassets/AppIcon.appiconset/AppIcon.png')}
+      source={require('../../src/assets/images/app-icon.png')}
       style={getIconShape(size)}
     />
   );

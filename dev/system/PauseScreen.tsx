@@ -35,10 +35,10 @@ export function PauseScreen({ text }: { text: ShieldPolicy['shieldText'] }) {
       </View>
       <Touchable
         testID="system-shield-close"
-        style={[styles.button, { backgroundColor: palette.accent.main }]}
+        style={[styles.button, { backgroundColor: PALETTES.dark.accent.main }]}
         onPress={() => simulator.showHomeScreen()}
       >
-        <Text style={[styles.buttonLabel, { color: palette.onAccent }]}>
+        <Text style={[styles.buttonLabel, { color: PALETTES.dark.onAccent }]}>
           {text.primaryButtonLabel}
         </Text>
       </Touchable>

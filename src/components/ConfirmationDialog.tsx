@@ -41,7 +41,7 @@ export function ConfirmationDialog({
   return (
     <View
       role="alertdialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onCancel}
       style={styles.scrim}
     >

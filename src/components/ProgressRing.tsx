@@ -60,15 +60,14 @@ export function ProgressRing({ progress, tone, children }: Props) {
           />
           <Ticks count={60} length={4} />
           <Ticks count={12} length={8} />
-          {progress > 0 && (
-            <Circle
-              r={ARC_RADIUS}
-              stroke={`url(#${gradientId})`}
-              strokeWidth={STROKE_WIDTH}
-              strokeLinecap="round"
-              strokeDasharray={[ARC_LENGTH * progress, ARC_LENGTH]}
-            />
-          )}
+
+          <Circle
+            r={ARC_RADIUS}
+            stroke={`url(#${gradientId})`}
+            strokeWidth={STROKE_WIDTH}
+            strokeLinecap="round"
+            strokeDasharray={[Math.max(1, ARC_LENGTH * progress), ARC_LENGTH]}
+          />
         </G>
       </Svg>
       <View style={styles.content}>{children}</View>

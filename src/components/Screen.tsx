@@ -8,7 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SIZE, SPACING } from '../constants/layout';
+import type { Palette } from '../constants/palette';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useStyles } from '../hooks/useStyles';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface Props extends ScreenFrameProps {
@@ -29,6 +31,7 @@ export function Screen({
   children,
   ...frameProps
 }: Props) {
+  const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
   const coveredHeight = bottomInset + (hasTabBar ? SIZE.tabBar : 0);
   const paddingBottom = footer ? SPACING.gap : coveredHeight + SPACING.gutter;
@@ -64,17 +67,21 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.gap,
-    paddingTop: SPACING.gap,
-    paddingHorizontal: SPACING.gutter,
-  },
-  footer: {
-    gap: SPACING.small,
-    paddingTop: SPACING.small,
-    paddingHorizontal: SPACING.gutter,
-  },
-});
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    body: { flex: 1 },
+    content: {
+      flexGrow: 1,
+      gap: SPACING.gap,
+      paddingTop: SPACING.gap,
+      paddingHorizontal: SPACING.gutter,
+    },
+    footer: {
+      // The shadow fades out the content that scrolls behind the footer.
+      boxShadow: `0 0 8px 6px ${palette.background}`,
+      backgroundColor: palette.background,
+      gap: SPACING.small,
+      paddingTop: SPACING.small,
+      paddingHorizontal: SPACING.gutter,
+    },
+  });

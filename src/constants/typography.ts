@@ -9,7 +9,6 @@ export const TEXT_STYLES = {
     fontFamily: EXTRA_BOLD,
     fontSize: 64,
     letterSpacing: -1.5,
-    fontVariant: ['tabular-nums'],
   },
   smallFigure: { fontFamily: EXTRA_BOLD, fontSize: 44, letterSpacing: -1 },
   title: {
@@ -49,7 +48,7 @@ const REDUCED_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.1,
   smallFigure: 1,
   title: 1.4,
-  heading: 1.7,
+  heading: 1.5,
   compact: 1.25,
   compactBold: 1.25,
   tab: 1.3,

@@ -30,7 +30,7 @@ function getUnloggedPeriod(eventLog: LogEntry[], now: Dayjs): UnloggedPeriod {
   const until = now.toISOString();
   const after = eventLog.reduce(
     (newest, { at }) => (at > newest && at <= until ? at : newest),
-    '',
+    dayjs(0).toISOString(),
   );
   return { after, until };
 }
@@ -120,7 +120,9 @@ function deriveShieldEvents(
     ...usages.map(({ samples }) =>
       findReachedAt(samples, data.settings.dailyLimitMin),
     ),
-    ...usages.map(({ date }) => getNextMidnight(date).toISOString()),
+    ...[period.after, ...usages.map(({ date }) => date)].map(time =>
+      getNextMidnight(time).toISOString(),
+    ),
     data.unlockWindows.at(-1)?.endsAt ?? null,
   ]
     .filter(at => at !== null)

@@ -29,14 +29,17 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
       <View
         style={[styles.backdrop, { height: bottomInset + SIZE.tabBar / 2 }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom: bottomInset }]}>
+      <View
+        accessibilityRole="tabbar"
+        style={[styles.bar, { bottom: bottomInset }]}
+      >
         {TABS.map(({ name, icon: Icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? palette.accent.main : palette.textMuted;
           return (
             <Touchable
               key={name}
-              role="tab"
+
               aria-label={name}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
-import type { Palette } from '../../constants/palette';
+import { RADIUS } from '../../constants/layout';
 
-export const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    icon: { alignSelf: 'center', backgroundColor: palette.surface },
-  });
+export const styles = StyleSheet.create({
+  icon: {
+    alignSelf: 'center',
+    width: 96,
+    height: 96,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,25 +1,25 @@
 import Info from 'lucide-react-native/icons/info';
 import Pause from 'lucide-react-native/icons/pause';
-import Sunset from 'lucide-react-native/icons/sunset';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { Image } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/BackHeader';
-import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { TextCard } from '../../components/TextCard';
-import { useStyles } from '../../hooks/useStyles';
 import { useAppSelector } from '../../redux/hooks';
 import { selectDeviceInfo } from '../../redux/slices/deviceSlice';
-import { createStyles } from './AboutScreen.styles';
+import { styles } from './AboutScreen.styles';
 
 export function AboutScreen() {
-  const styles = useStyles(createStyles);
   const { appVersion } = useAppSelector(selectDeviceInfo);
 
   return (
     <Screen header={<BackHeader />}>
-      <IconTile icon={Sunset} size={88} style={styles.icon} />
+      <Image
+        source={require('../../assets/images/app-icon.png')}
+        style={styles.icon}
+      />
       <ScreenTitle title="Tilmorrow" lead={`Version ${appVersion}`} centered />
       <TextCard
         icon={UserRound}

@@ -8,7 +8,8 @@ export const createStyles = (palette: Palette) =>
     icon: {
       alignSelf: 'center',
       borderRadius: RADIUS.pill,
-      backgroundColor: palette.surface,
+      borderWidth: 1.5,
+      borderColor: palette.extra.main,
     },
     choices: { flexDirection: 'row', gap: SPACING.gap },
   });

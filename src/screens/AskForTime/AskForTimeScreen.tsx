@@ -10,9 +10,12 @@ import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { UNLOCK_DURATIONS_MIN } from '../../constants/rules';
+import { calculateWindowEnd } from '../../domain/unlockWindow';
 import { useCommand } from '../../hooks/useCommand';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/useGoBack';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectBlockState,
@@ -31,11 +34,16 @@ export function AskForTimeScreen({
   navigation,
 }: RootScreenProps<'AskForTime'>) {
   const styles = useStyles(createStyles);
+  const goBack = useGoBack();
   const { runCommand, failure } = useCommand();
   const isPaused = useAppSelector(selectBlockState) === 'paused';
   const { usedMin = 0, extraWindows = 0 } =
     useAppSelector(selectTodayRecord) ?? {};
   const [durationMin, setDurationMin] = useState<UnlockDurationMin>(15);
+  const now = useCurrentMinute();
+  const endText = calculateWindowEnd(now, durationMin).isCutAtMidnight
+    ? 'This window is cut at midnight.'
+    : 'The pause comes back by itself.';
   const countdown = useUnlockCountdown(() =>
     runCommand(startUnlockWindow(durationMin)),
   );
@@ -59,7 +67,7 @@ export function AskForTimeScreen({
             <View>
               <HoldButton countdown={countdown} />
               <HoldHint countdown={countdown} />
-              <Button label="Not now" onPress={navigation.goBack} />
+              <Button label="Not now" onPress={goBack} />
             </View>
           </>
         }
@@ -67,7 +75,7 @@ export function AskForTimeScreen({
         <IconTile icon={Hourglass} tone="extra" size={72} style={styles.icon} />
         <ScreenTitle
           title="Ask for time"
-          lead={`You’ve used ${formatLongDuration(usedMin)} today.\nThe pause comes back by itself.`}
+          lead={`You’ve used ${formatLongDuration(usedMin)} today.\n${endText}`}
           centered
         />
         <View role="radiogroup" aria-label="Extra time" style={styles.choices}>
@@ -75,6 +83,7 @@ export function AskForTimeScreen({
             <DurationChoice
               key={choiceMin}
               durationMin={choiceMin}
+              endsAt={calculateWindowEnd(now, choiceMin).endsAt}
               isSelected={choiceMin === durationMin}
               onSelect={setDurationMin}
             />

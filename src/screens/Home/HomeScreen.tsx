@@ -19,6 +19,7 @@ import {
 import { formatDate, formatDuration } from '../../utils/format';
 import { ExtraTimeControls } from './components/ExtraTimeControls';
 import { HomeBanner } from './components/HomeBanner';
+import { HowItWorks } from './components/HowItWorks';
 import { NoAppsCard } from './components/NoAppsCard';
 import { RemainingTime } from './components/RemainingTime';
 import { StateBadge } from './components/StateBadge';
@@ -54,7 +55,7 @@ export function HomeScreen() {
       {blockState === 'inactive' ? (
         <>
           <NoAppsCard onPickApps={openPickApps} />
-          {settings.limitSavedOn !== null && <StreakCard />}
+          {settings.limitSavedOn === null ? <HowItWorks /> : <StreakCard />}
         </>
       ) : (
         <>

@@ -25,13 +25,13 @@ export const AUTHORIZATION_PROBLEMS: Record<
 > = {
   denied: {
     icon: ShieldOff,
-    title: 'Access was not allowed',
+    title: 'Access not allowed',
     lead: 'Without Screen Time access, Tilmorrow cannot pause anything. You can allow it now or later.',
     offersSettings: true,
   },
   networkError: {
     icon: WifiOff,
-    title: 'Go online for this one step',
+    title: 'Go online once',
     lead: 'Your iPhone needs a network to allow Screen Time access. After that, everything works offline.',
     offersSettings: false,
   },
@@ -43,7 +43,7 @@ export const AUTHORIZATION_PROBLEMS: Record<
   },
   restricted: {
     icon: Ban,
-    title: 'Screen Time is restricted',
+    title: 'Access is restricted',
     lead: 'A restriction or a work or school profile on this iPhone keeps apps from using Screen Time.',
     offersSettings: true,
   },
@@ -61,8 +61,8 @@ export const AUTHORIZATION_PROBLEMS: Record<
   },
   unavailable: {
     icon: CircleAlert,
-    title: 'Screen Time did not answer',
-    lead: 'This usually passes. If it keeps happening, restart your iPhone.',
+    title: 'No answer yet',
+    lead: 'Screen Time did not answer, which usually passes. If it keeps happening, restart your iPhone.',
     offersSettings: false,
   },
   timedOut: {

@@ -6,7 +6,7 @@ import {
   type AuthorizationProblem,
 } from './authorizationProblems';
 
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 20_000;
 
 /** A request that timed out stays pending, so a late answer still counts. */
 export function useAuthorizationRequest(onApproved: () => void) {

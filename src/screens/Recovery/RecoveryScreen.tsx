@@ -25,7 +25,7 @@ export function RecoveryScreen() {
     <>
       <ProblemScreen
         icon={Database}
-        title="Some data could not be read"
+        title="Part of your data could not be read"
         lead="Nothing was changed, and any limit you set is still in force."
         footer={
           <>

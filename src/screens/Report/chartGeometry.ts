@@ -1,8 +1,8 @@
 import type { DaySummary } from '../../domain/weekReport';
 
 export const PLOT_HEIGHT = 132;
-/** BarChart draws its plot this far below its own top edge. */
-export const PLOT_TOP = 10;
+
+export const PLOT_TOP = 8;
 
 export function getChartMaxMin(days: DaySummary[]): number {
   return Math.max(

@@ -24,11 +24,11 @@ import { useMonitoringStatus } from './useMonitoringStatus';
 export function TroubleshootingScreen() {
   const dispatch = useAppDispatch();
   const { navigate, openPickApps } = useFlowNavigation();
-  const { isMonitoring, restartMonitoring } = useMonitoringStatus();
   const settings = useAppSelector(selectSettings);
   const notificationPermission = useAppSelector(selectNotificationPermission);
   const syncFailure = useAppSelector(selectSyncFailure);
   const hasSelection = settings.selectionToken !== null;
+  const { isMonitoring, restartMonitoring } = useMonitoringStatus(hasSelection);
 
   return (
     <Screen header={<BackHeader />}>

@@ -37,6 +37,6 @@ export const KNOWN_LIMITATIONS = [
   {
     label: 'The pause screen can look different',
     description:
-      'Over an app that is already open, your iPhone sometimes shows its own.',
+      'Over a website or an app that is already open, your iPhone sometimes shows its own. You can still ask for time from Home.',
   },
 ];

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { syncState } from '../../redux/thunks/syncState';
 
 /** `isMonitoring` is null until iOS has answered. */
-export function useMonitoringStatus() {
+export function useMonitoringStatus(hasSelection: boolean) {
   const dispatch = useAppDispatch();
   const { device, screenTime } = useServices();
   const [isMonitoring, setIsMonitoring] = useState<boolean | null>(null);
@@ -18,14 +18,20 @@ export function useMonitoringStatus() {
     await readStatus();
   }, [dispatch, readStatus]);
 
+  // Gaining or losing the selection starts or stops monitoring.
   useEffect(() => {
     readStatus();
-    return device.onActiveChange(isActive => {
-      if (isActive) {
-        restartMonitoring();
-      }
-    });
-  }, [device, readStatus, restartMonitoring]);
+  }, [hasSelection, readStatus]);
+
+  useEffect(
+    () =>
+      device.onActiveChange(isActive => {
+        if (isActive) {
+          restartMonitoring();
+        }
+      }),
+    [device, restartMonitoring],
+  );
 
   return { isMonitoring, restartMonitoring };
 }

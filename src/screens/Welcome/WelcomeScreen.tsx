@@ -21,21 +21,24 @@ import { styles } from './WelcomeScreen.styles';
 
 const PANELS = [
   {
+    tone: 'accent',
     illustration: <LimitIllustration />,
     title: 'One daily limit for your AI chat apps',
     lead: 'Choose the apps and the minutes. When the time is used up, they pause until tomorrow.',
   },
   {
+    tone: 'paused',
     illustration: <SunsetIllustration />,
     title: 'A pause,\nnot a lock',
     lead: 'Pausing is best effort and covers only the apps you pick. You can always ask for more time.',
   },
   {
+    tone: 'extra',
     illustration: <SelfIllustration />,
     title: 'For you, and\nonly you',
     lead: 'This is not a parental control or a way to manage a device. No account, and nobody watching.',
   },
-];
+] as const;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { isMotionReduced } = useTheme();
@@ -72,6 +75,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 
   return (
     <Screen
+      tone={PANELS[pageIndex]?.tone}
       contentStyle={styles.content}
       footer={
         <View style={styles.footer}>

@@ -17,7 +17,8 @@ const EnvelopeSchema = v.pipe(
   v.parseJson(),
   v.object({
     schemaVersion: v.pipe(v.number(), v.minValue(1)),
-    value: v.unknown(),
+    // Optional, because a newer schema need not have it.
+    value: v.optional(v.unknown()),
   }),
 );
 

@@ -1,10 +1,9 @@
+import type { Dayjs } from 'dayjs';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import type { Palette } from '../../../constants/palette';
-import { calculateWindowEnd } from '../../../domain/unlockWindow';
-import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectDeviceInfo } from '../../../redux/slices/deviceSlice';
@@ -13,17 +12,19 @@ import { formatDuration, formatTime } from '../../../utils/format';
 
 interface Props {
   durationMin: UnlockDurationMin;
+  endsAt: Dayjs;
   isSelected: boolean;
   onSelect: (durationMin: UnlockDurationMin) => void;
 }
 
-export function DurationChoice({ durationMin, isSelected, onSelect }: Props) {
+export function DurationChoice({
+  durationMin,
+  endsAt,
+  isSelected,
+  onSelect,
+}: Props) {
   const styles = useStyles(createStyles);
   const { uses24HourClock } = useAppSelector(selectDeviceInfo);
-  const { endsAt, isCutAtMidnight } = calculateWindowEnd(
-    useCurrentMinute(),
-    durationMin,
-  );
   const endText = `until ${formatTime(endsAt, uses24HourClock)}`;
 
   return (
@@ -38,11 +39,6 @@ export function DurationChoice({ durationMin, isSelected, onSelect }: Props) {
       <AppText muted={!isSelected} centered>
         {endText}
       </AppText>
-      {isCutAtMidnight && (
-        <AppText variant="caption" muted centered>
-          Cut at midnight
-        </AppText>
-      )}
     </Touchable>
   );
 }

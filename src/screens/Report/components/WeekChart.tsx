@@ -6,7 +6,12 @@ import type { Palette } from '../../../constants/palette';
 import { useTheme } from '../../../context/ThemeContext';
 import type { DaySummary } from '../../../domain/weekReport';
 import type { DateKey } from '../../../types/primitives';
-import { getChartMaxMin, listDailyLimits, PLOT_HEIGHT } from '../chartGeometry';
+import {
+  getChartMaxMin,
+  listDailyLimits,
+  PLOT_HEIGHT,
+  PLOT_TOP,
+} from '../chartGeometry';
 import { DayColumn } from './DayColumn';
 import { LimitLegend, LimitLine } from './LimitLine';
 
@@ -54,26 +59,29 @@ export function WeekChart({ days, today, selectedDay, onPressDay }: Props) {
   return (
     <>
       <View style={styles.chart}>
-        <View aria-hidden style={styles.drawing}>
-          <BarChart
-            data={bars}
-            width={width}
-            height={PLOT_HEIGHT}
-            maxValue={maxMin}
-            minHeight={MIN_BAR_HEIGHT}
-            barWidth={BAR_WIDTH}
-            barBorderRadius={8}
-            spacing={barSpacing}
-            initialSpacing={barSpacing / 2}
-            endSpacing={0}
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            xAxisThickness={0}
-            yAxisExtraHeight={0}
-            hideAxesAndRules
-            disableScroll
-            disablePress
-          />
+        <View aria-hidden testID="week-chart" style={styles.drawing}>
+          {/* initialSpacing pads an absolute child, which layout engines position differently. */}
+          <View style={{ marginLeft: barSpacing / 2 }}>
+            <BarChart
+              data={bars}
+              width={width}
+              height={PLOT_HEIGHT}
+              maxValue={maxMin}
+              minHeight={MIN_BAR_HEIGHT}
+              barWidth={BAR_WIDTH}
+              barBorderRadius={8}
+              spacing={barSpacing}
+              initialSpacing={0}
+              endSpacing={0}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              yAxisExtraHeight={PLOT_TOP}
+              hideAxesAndRules
+              disableScroll
+              disablePress
+            />
+          </View>
           <LimitLine
             limitsMin={limitsMin}
             maxMin={maxMin}

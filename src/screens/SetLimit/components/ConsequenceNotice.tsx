@@ -22,7 +22,7 @@ function buildStreakHint(limitMin: number): NoticeContent {
   return {
     icon: Flame,
     tone: 'neutral',
-    message: `Stay under ${formatLongDuration(limitMin)} and the day joins your streak. Time already spent today counts.`,
+    message: `Stay under ${formatLongDuration(limitMin)} and the day joins your streak. Time you have already spent today counts too.`,
   };
 }
 
@@ -35,9 +35,7 @@ function buildNotice(
   const usedText = `You have used ${formatLongDuration(record.usedMin)} today`;
   const isOver = isDayOverLimit(record);
   const streakCost =
-    streakDays > 0 && !isOver
-      ? `ends your ${streakDays}-day streak`
-      : 'today counts as over';
+    streakDays > 0 && !isOver ? 'ends your streak' : 'today counts as over';
   const notices: Record<LimitConsequence, NoticeContent> = {
     none: buildStreakHint(limitMin),
     pausesNow: {

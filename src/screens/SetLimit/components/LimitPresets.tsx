@@ -34,7 +34,7 @@ export function LimitPresets({ limitMin, onSelect }: Props) {
             ]}
           >
             <AppText
-              variant="badge"
+              variant="compactBold"
               color={isSelected ? palette.onAccent : palette.text}
             >
               {formatDuration(presetMin)}
@@ -50,10 +50,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   chip: {
     flexGrow: 1,
-    minWidth: 66,
+    flexBasis: 66,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.gap,
+
     borderRadius: RADIUS.pill,
   },
 });

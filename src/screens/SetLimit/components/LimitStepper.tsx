@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../constants/layout';
@@ -18,8 +19,9 @@ const { lowestMin, highestMin, stepMin } = LIMIT_RANGE;
 export function LimitStepper({ input }: { input: LimitInput }) {
   const { palette } = useTheme();
   const styles = useStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
   const { limitMin, message } = input;
-  useAnnouncement(message ?? `${limitMin} minutes a day`);
+  useAnnouncement(message);
 
   return (
     <View style={styles.stepper}>
@@ -27,6 +29,7 @@ export function LimitStepper({ input }: { input: LimitInput }) {
         <StepButton
           icon={Minus}
           label="Decrease limit"
+          valueText={`${limitMin} minutes`}
           disabled={limitMin === lowestMin}
           onStep={() => input.selectLimit(limitMin - stepMin)}
         />
@@ -34,16 +37,21 @@ export function LimitStepper({ input }: { input: LimitInput }) {
           aria-label="Daily limit in minutes"
           value={input.text}
           onChangeText={input.changeText}
-          onBlur={input.finishTyping}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            input.finishTyping();
+          }}
           inputMode="numeric"
           selectTextOnFocus
           selectionColor={palette.accent.main}
           maxFontSizeMultiplier={getMaxFontScale('figure')}
-          style={styles.field}
+          style={[styles.field, isFocused && styles.focusedField]}
         />
         <StepButton
           icon={Plus}
           label="Increase limit"
+          valueText={`${limitMin} minutes`}
           disabled={limitMin === highestMin}
           onStep={() => input.selectLimit(limitMin + stepMin)}
         />
@@ -84,5 +92,9 @@ const createStyles = (palette: Palette) =>
       color: palette.text,
       borderRadius: RADIUS.notice,
       backgroundColor: palette.background,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+      outlineColor: palette.accent.main,
     },
+    focusedField: { outlineWidth: 2 },
   });

@@ -11,12 +11,20 @@ const REPEAT_INTERVAL_MS = 90;
 interface Props {
   icon: LucideIcon;
   label: string;
+  /** VoiceOver reads it after each step. */
+  valueText: string;
   disabled: boolean;
   onStep: () => void;
 }
 
 /** Steps once on a tap, and repeatedly while held. */
-export function StepButton({ icon, label, disabled, onStep }: Props) {
+export function StepButton({
+  icon,
+  label,
+  valueText,
+  disabled,
+  onStep,
+}: Props) {
   const [isRepeating, setIsRepeating] = useState(false);
   const repeatStep = useEffectEvent(() =>
     disabled ? setIsRepeating(false) : onStep(),
@@ -37,6 +45,7 @@ export function StepButton({ icon, label, disabled, onStep }: Props) {
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={valueText}
       disabled={disabled}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={onStep}

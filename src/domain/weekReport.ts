@@ -15,6 +15,7 @@ export interface DaySummary {
 
 export interface WeekReport {
   days: DaySummary[];
+  previousDays: DaySummary[];
   totalMin: number;
   /** Over the completed days with data, rounded down. Null when there are none. */
   averageMin: number | null;
@@ -90,6 +91,7 @@ export function buildWeekReport(
   );
   return {
     days,
+    previousDays,
     totalMin: calculateTotalMin(days),
     averageMin: calculateAverageMin(days, today),
     previousAverageMin: calculateAverageMin(previousDays, today),

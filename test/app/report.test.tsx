@@ -44,6 +44,12 @@ it('shows the average of last week on a Monday', async () => {
   expect(screen.getByText('26 min a day last week')).toBeOnTheScreen();
 });
 
+it('lists the days of last week on a Monday', async () => {
+  await openReport({ now: '2027-01-11T08:00', pastUsedMin: [28, 24] });
+
+  expect(screen.getByText('Sunday')).toBeOnTheScreen();
+});
+
 it('pages to an earlier week', async () => {
   await openReport(HISTORY);
 

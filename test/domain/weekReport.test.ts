@@ -52,6 +52,6 @@ describe('the limit line', () => {
   });
 
   it('steps between days with different limits', () => {
-    expect(buildLimitPath([60, 30], 60, 40)).toBe('M0 8H40V74H80');
+    expect(buildLimitPath([60, 30], 60, 40)).toBe('M0 14H40V80H80');
   });
 });

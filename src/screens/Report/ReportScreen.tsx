@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Statistic } from '../../components/Statistic';
 import { addDays, DAYS_PER_WEEK } from '../../domain/calendar';
-import { buildWeekReport } from '../../domain/weekReport';
+import { buildWeekReport, type DaySummary } from '../../domain/weekReport';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCurrentWeekStart } from '../../redux/selectors';
 import {
@@ -36,6 +36,12 @@ export function ReportScreen() {
     [dayRecords, weekStart, today],
   );
   const firstDate = dayRecords[0]?.date ?? today;
+
+  function renderDayRows(days: DaySummary[]) {
+    return days
+      .filter(({ date }) => date >= firstDate && date <= today)
+      .map(day => <DayRow key={day.date} day={day} />);
+  }
 
   if (!dayRecords.some(record => record.usedMin > 0)) {
     return (
@@ -77,13 +83,12 @@ export function ReportScreen() {
           isCurrentWeek={weekOffset === 0}
         />
       </Card>
-      <ListSection>
-        {report.days
-          .filter(({ date }) => date >= firstDate && date <= today)
-          .map(day => (
-            <DayRow key={day.date} day={day} />
-          ))}
-      </ListSection>
+      <ListSection>{renderDayRows(report.days)}</ListSection>
+      {weekStart === today && firstDate < today && (
+        <ListSection title="Last week">
+          {renderDayRows(report.previousDays)}
+        </ListSection>
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { DaySummary } from '../../domain/weekReport';
 
 export const PLOT_HEIGHT = 132;
 
-export const PLOT_TOP = 8;
+export const PLOT_TOP = 14;
 
 export function getChartMaxMin(days: DaySummary[]): number {
   return Math.max(

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 function createPatternSchema(pattern: RegExp) {
   return v.custom<string>(
     value => typeof value === 'string' && pattern.test(value),
-    `Expected a string that matches ${pattern}`,
+    ({ received }) => `Expected a match of ${pattern}, received ${received}`,
   );
 }
 
@@ -20,7 +20,7 @@ export type Timestamp = string;
 
 export const CountSchema = v.custom<number>(
   value => typeof value === 'number' && Number.isInteger(value) && value >= 0,
-  'Expected a non-negative integer',
+  ({ received }) => `Expected a non-negative integer, received ${received}`,
 );
 
 export type Unsubscribe = () => void;

@@ -112,7 +112,8 @@ for (const tabName of ['Home', 'Report', 'Settings']) {
     await app.simulate('loadHistory', [{ usedMin: 20 }], 30);
     await app.openTab(tabName);
 
-    const smallControlNames = await app.screen
+    const smallControlNames = await page
+      .getByTestId('tilmorrow-app')
       .getByRole('button')
       .evaluateAll(controls =>
         controls

@@ -120,7 +120,11 @@ export class FakePhone {
 
   /** The caller unmounts `<App>` while `appState` is `terminated`. */
   terminateApp(): void {
-    this.store.update({ appState: 'terminated', systemDialog: null });
+    this.store.update({
+      appState: 'terminated',
+      appAppearance: 'system',
+      systemDialog: null,
+    });
   }
 
   /** iOS drops the activities and the shield, but leaves the app's files. */

@@ -1,5 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import { addDays, toDateKey } from '../../src/domain/calendar';
+import { addDays, getNextMidnight, toDateKey } from '../../src/domain/calendar';
 import {
   changeLimit,
   changeSelection,
@@ -88,7 +88,7 @@ function simulateDay(
     data = startUnlockWindow(reconcileData(data, usages, context), 15, context);
     data = reconcileData(data, usages, context);
   }
-  return reconcileData(data, usages, createContext(dayjs(date).endOf('day')));
+  return reconcileData(data, usages, createContext(getNextMidnight(date)));
 }
 
 /** Returns a phone on which Tilmorrow was set up and used on `pastDays`, the last being yesterday. */

@@ -38,11 +38,17 @@ export function ConfirmationDialog({
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
 
+  function cancelUnlessBusy() {
+    if (!isBusy) {
+      onCancel();
+    }
+  }
+
   return (
     <View
       role="alertdialog"
       accessibilityViewIsModal
-      onAccessibilityEscape={onCancel}
+      onAccessibilityEscape={cancelUnlessBusy}
       style={styles.scrim}
     >
       <ScrollView
@@ -63,7 +69,7 @@ export function ConfirmationDialog({
             isBusy={isBusy}
             onPress={onConfirm}
           />
-          <Button label="Cancel" onPress={onCancel} />
+          <Button label="Cancel" onPress={cancelUnlessBusy} />
         </Card>
       </ScrollView>
     </View>

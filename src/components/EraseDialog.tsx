@@ -23,7 +23,7 @@ export function EraseDialog({ onErased, onCancel }: Props) {
       icon={Trash}
       tone="error"
       title="Erase all data?"
-      message="Your apps, limit, streak and history are removed from this iPhone, and pausing stops. This cannot be undone."
+      message="Your app choices, limit, streak and history are removed from this iPhone, and pausing stops. This cannot be undone."
       confirmLabel="Erase"
       isBusy={isRunning}
       onConfirm={eraseData}

@@ -1,4 +1,4 @@
-export const LIMIT_RANGE = { lowestMin: 5, highestMin: 600, stepMin: 5 };
+export const LIMIT_MINUTES = { minimum: 5, maximum: 600, step: 5 };
 export const DEFAULT_LIMIT_MIN = 30;
 
 export const UNLOCK_DURATIONS_MIN = [15, 30] as const;

@@ -8,7 +8,7 @@ import { findActiveWindow, isWithinWindow } from './unlockWindow';
 export type BlockState = 'inactive' | 'active' | 'paused' | 'extra';
 
 /** The part of the policy that decides whether the shield is on. */
-export type ShieldRule = Pick<
+type ShieldRule = Pick<
   ShieldPolicy,
   'selectionToken' | 'limitMin' | 'unlockWindow'
 >;

@@ -44,14 +44,14 @@ export function changeLimit(
   context: RuleContext,
 ): StoredData {
   const previousLimitMin =
-    data.settings.limitSavedOn === null ? null : data.settings.dailyLimitMin;
+    data.settings.limitChangedOn === null ? null : data.settings.dailyLimitMin;
   if (limitMin === previousLimitMin) {
     return data;
   }
   const settings = {
     ...data.settings,
     dailyLimitMin: limitMin,
-    limitSavedOn: toDateKey(context.now),
+    limitChangedOn: toDateKey(context.now),
   };
   return logCommand(
     { ...data, settings },

@@ -19,7 +19,7 @@ export function appendEvents(
   return [...eventLog, ...entries].slice(-MAX_LOG_ENTRIES);
 }
 
-export interface LogDay {
+interface LogDay {
   date: DateKey;
   entries: LogEntry[];
 }

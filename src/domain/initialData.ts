@@ -10,7 +10,7 @@ export function createInitialData(now: Dayjs): StoredData {
   return {
     settings: {
       dailyLimitMin: DEFAULT_LIMIT_MIN,
-      limitSavedOn: null,
+      limitChangedOn: null,
       ...EMPTY_SELECTION,
       onboarded: false,
       authStatus: 'notDetermined',

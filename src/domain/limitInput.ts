@@ -1,10 +1,10 @@
-import { LIMIT_RANGE } from '../constants/rules';
+import { LIMIT_MINUTES } from '../constants/rules';
 
 export type LimitAdjustment =
-  'raisedToLowest' | 'loweredToHighest' | 'roundedToStep';
+  'clampedToMinimum' | 'clampedToMaximum' | 'roundedToStep';
 export type LimitInputProblem = 'empty' | 'notWholeMinutes';
 
-export type ParsedLimit =
+type ParsedLimit =
   | { isValid: true; limitMin: number; adjustment: LimitAdjustment | null }
   | { isValid: false; problem: LimitInputProblem };
 
@@ -24,19 +24,19 @@ function convertToAsciiDigit(character: string): string {
 
 /** Returns the legal limit that is nearest to `requestedMin`. */
 export function normalizeLimit(requestedMin: number): number {
-  const { lowestMin, highestMin, stepMin } = LIMIT_RANGE;
-  const roundedMin = Math.round(requestedMin / stepMin) * stepMin;
-  return Math.min(highestMin, Math.max(lowestMin, roundedMin));
+  const { minimum, maximum, step } = LIMIT_MINUTES;
+  const roundedMin = Math.round(requestedMin / step) * step;
+  return Math.min(maximum, Math.max(minimum, roundedMin));
 }
 
 function getAdjustment(requestedMin: number): LimitAdjustment | null {
-  if (requestedMin < LIMIT_RANGE.lowestMin) {
-    return 'raisedToLowest';
+  if (requestedMin < LIMIT_MINUTES.minimum) {
+    return 'clampedToMinimum';
   }
-  if (requestedMin > LIMIT_RANGE.highestMin) {
-    return 'loweredToHighest';
+  if (requestedMin > LIMIT_MINUTES.maximum) {
+    return 'clampedToMaximum';
   }
-  return requestedMin % LIMIT_RANGE.stepMin === 0 ? null : 'roundedToStep';
+  return requestedMin % LIMIT_MINUTES.step === 0 ? null : 'roundedToStep';
 }
 
 export function parseLimitInput(text: string): ParsedLimit {

@@ -4,10 +4,10 @@ import type { DailyUsage } from '../types/screenTime';
 import type { StoredData } from '../types/storedData';
 import { applyChanges } from '../utils/applyChanges';
 import { addDays, toDateKey } from './calendar';
-import { updateDayRecords } from './dayRecords';
 import { logDerivedEvents } from './derivedEvents';
 import type { RuleContext } from './RuleContext';
 import { updateStreak } from './streak';
+import { updateDayRecords } from './updateDayRecords';
 
 /**
  * Returns the first date whose usage can have changed since the last sync. Time zones span 26
@@ -32,7 +32,7 @@ export function reconcileData(
   usages: DailyUsage[],
   context: RuleContext,
 ): StoredData {
-  if (data.settings.limitSavedOn === null) {
+  if (data.settings.limitChangedOn === null) {
     return data;
   }
   const dayRecords = updateDayRecords(data, usages, context.now);

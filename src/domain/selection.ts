@@ -2,7 +2,7 @@ import { MAX_TOKENS_PER_KIND } from '../constants/rules';
 import type { AppSelection } from '../types/screenTime';
 import { formatCount } from '../utils/format';
 
-export type SelectionCounts = Omit<AppSelection, 'selectionToken'>;
+type SelectionCounts = Omit<AppSelection, 'selectionToken'>;
 
 export type SelectionProblem =
   'empty' | 'tooManyApps' | 'tooManyCategories' | 'tooManyWebDomains';

@@ -4,7 +4,7 @@ import type { Timestamp } from '../types/primitives';
 import type { UnlockDurationMin, UnlockWindow } from '../types/storedData';
 import { getNextMidnight } from './calendar';
 
-export interface WindowEnd {
+interface WindowEnd {
   endsAt: Dayjs;
   isCutAtMidnight: boolean;
 }

@@ -4,7 +4,8 @@ import type { ScheduledNotification } from '../types/notifications';
 import type { ShieldPolicy } from '../types/screenTime';
 import type { Settings, StoredData } from '../types/storedData';
 import { formatLongDuration } from '../utils/format';
-import { getNextMidnight } from './calendar';
+import { getNextMidnight, toDateKey } from './calendar';
+import { findDayRecord } from './dayRecords';
 import { findActiveWindow } from './unlockWindow';
 
 /** Returns the usage at which the day's time counts as nearly used up. */
@@ -29,10 +30,10 @@ export function buildLimitWarning({
 
 /**
  * Returns the same warning for as long as the window is active, so that it stays on screen after
- * it fires. A window that lasts until midnight gets none, because no pause follows it.
+ * it fires. A window that no pause can follow gets none.
  */
 export function buildWindowWarning(
-  { settings, unlockWindows }: StoredData,
+  { settings, unlockWindows, dayRecords }: StoredData,
   now: Dayjs,
 ): ScheduledNotification | null {
   const activeWindow = findActiveWindow(unlockWindows, now);
@@ -45,7 +46,10 @@ export function buildWindowWarning(
   }
   const endsAt = dayjs(activeWindow.endsAt);
   const fireAt = endsAt.subtract(WINDOW_WARNING_LEAD_MIN, 'minute');
-  if (!endsAt.isBefore(getNextMidnight(now))) {
+  const usedMin = findDayRecord(dayRecords, toDateKey(now))?.usedMin ?? 0;
+  const canReachLimit =
+    usedMin + endsAt.diff(now, 'minute') >= settings.dailyLimitMin;
+  if (!canReachLimit || !endsAt.isBefore(getNextMidnight(now))) {
     return null;
   }
   return {

@@ -22,14 +22,6 @@ export interface WeekReport {
   previousAverageMin: number | null;
 }
 
-export function isStoppedAtLimit(record: DayRecord): boolean {
-  return (
-    record.reachedLimitAt !== null &&
-    record.extraWindows === 0 &&
-    !record.limitRaised
-  );
-}
-
 function summarizeDay(
   dayRecords: DayRecord[],
   date: DateKey,
@@ -39,8 +31,8 @@ function summarizeDay(
     return { date, status: 'upcoming', record: null };
   }
   const record = findDayRecord(dayRecords, date);
-  if (record === null) {
-    return { date, status: 'noData', record };
+  if (record === null || record.outcome === 'noData') {
+    return { date, status: 'noData', record: null };
   }
   return {
     date,

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../redux/hooks';
-import { selectSettings } from '../redux/slices/dataSlice';
+import { selectHasAccess, selectHasSelection } from '../redux/slices/dataSlice';
 import type { RootNavigation } from './routes';
 
 /** The transitions whose destination depends on how far set-up has come. */
 export function useFlowNavigation() {
   const navigation = useNavigation<RootNavigation>();
-  const { authStatus, selectionToken } = useAppSelector(selectSettings);
+  const hasAccess = useAppSelector(selectHasAccess);
+  const hasSelection = useAppSelector(selectHasSelection);
 
   function openPickApps() {
-    navigation.navigate(authStatus === 'approved' ? 'PickApps' : 'Permission');
+    navigation.navigate(hasAccess ? 'PickApps' : 'Permission');
   }
 
   function openSetLimit() {
-    if (selectionToken === null) {
-      openPickApps();
-    } else {
+    if (hasSelection) {
       navigation.navigate('SetLimit');
+    } else {
+      openPickApps();
     }
   }
 

@@ -7,10 +7,14 @@ import { formatTime } from '../utils/format';
 import {
   selectActiveWindow,
   selectDayRecords,
+  selectHasSelection,
   selectSettings,
   selectToday,
 } from './slices/dataSlice';
-import { selectDeviceInfo } from './slices/deviceSlice';
+import {
+  selectDeviceInfo,
+  selectNotificationPermission,
+} from './slices/deviceSlice';
 import type { RootState } from './store';
 
 export const selectSavedSelection = createSelector(
@@ -35,6 +39,14 @@ export const selectCurrentWeekDays = createSelector(
   [selectDayRecords, selectCurrentWeekStart, selectToday],
   summarizeWeek,
 );
+
+export function selectIsNotificationPromptDue(state: RootState): boolean {
+  return (
+    selectHasSelection(state) &&
+    selectNotificationPermission(state) === 'notDetermined' &&
+    !selectSettings(state).notificationPromptDismissed
+  );
+}
 
 /** Not memoized, because the text also depends on the device's time zone. */
 export function selectWindowEndText(state: RootState): string | null {

@@ -1,1 +1,1 @@
-export type FailureSource = 'storage' | 'screenTime';
+export type FailureSource = 'storage' | 'screenTime' | 'app';

@@ -2,19 +2,19 @@ import * as v from 'valibot';
 import { APPEARANCE_PREFERENCES } from './device';
 import { CountSchema, DateKeySchema, TimestampSchema } from './primitives';
 import { AuthorizationStatusSchema } from './screenTime';
-import { LIMIT_RANGE, UNLOCK_DURATIONS_MIN } from '../constants/rules';
+import { LIMIT_MINUTES, UNLOCK_DURATIONS_MIN } from '../constants/rules';
 
 const LimitSchema = v.pipe(
   v.number(),
-  v.minValue(LIMIT_RANGE.lowestMin),
-  v.maxValue(LIMIT_RANGE.highestMin),
-  v.multipleOf(LIMIT_RANGE.stepMin),
+  v.minValue(LIMIT_MINUTES.minimum),
+  v.maxValue(LIMIT_MINUTES.maximum),
+  v.multipleOf(LIMIT_MINUTES.step),
 );
 
 export const SettingsSchema = v.object({
   dailyLimitMin: LimitSchema,
-  /** The date of the last Save on Set Limit. Null while `dailyLimitMin` is only the default. */
-  limitSavedOn: v.nullable(DateKeySchema),
+  /** When `dailyLimitMin` took its value. Null until the first Save, while it is only the default. */
+  limitChangedOn: v.nullable(DateKeySchema),
   selectionToken: v.nullable(v.string()),
   appCount: CountSchema,
   categoryCount: CountSchema,

@@ -41,7 +41,7 @@ it.each([
       .findAll(
         node =>
           node.type === 'View' &&
-          node.props.onClick &&
+          (node.props.onClick || node.props.onAccessibilityTap) &&
           !isHiddenFromAccessibility(node),
       )
       .map(describeControl);

@@ -5,6 +5,7 @@ import {
   openPermission,
   pressButton,
   renderApp,
+  renderPausedApp,
   runAndSettle,
   runInBackground,
   startHold,
@@ -12,15 +13,10 @@ import {
   terminateApp,
 } from '../support/renderApp';
 import {
-  createConfiguredPhone,
   createFreshPhone,
   MINUTES_PER_DAY,
   readStoredValue,
 } from '../support/testPhone';
-
-function renderPausedApp(phoneOptions) {
-  return renderApp(createConfiguredPhone({ usedMin: 30, ...phoneOptions }));
-}
 
 async function openAskForTime(phoneOptions) {
   const phone = await renderPausedApp(phoneOptions);
@@ -51,6 +47,17 @@ describe('a request from the pause screen', () => {
     phone.extensions.pressAskForTime();
 
     await renderApp(phone);
+
+    expect(countOpenSheets()).toBe(1);
+  });
+
+  it('opens the sheet from a notification pressed after the request expired', async () => {
+    const phone = await renderPausedApp();
+    phone.backgroundApp();
+    phone.extensions.pressAskForTime();
+    phone.advanceClock(10);
+
+    await runAndSettle(() => phone.pressNotification('unlock-request'));
 
     expect(countOpenSheets()).toBe(1);
   });

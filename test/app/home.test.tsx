@@ -4,6 +4,7 @@ import {
   advanceTimers,
   pressButton,
   renderApp,
+  renderPausedApp,
   runAndSettle,
   runInBackground,
   saveNewLimit,
@@ -55,7 +56,7 @@ describe('while Active', () => {
 
 describe('during extra time', () => {
   async function renderExtraTime() {
-    const phone = await renderApp(createConfiguredPhone({ usedMin: 30 }));
+    const phone = await renderPausedApp();
     await takeExtraTime(15);
     return phone;
   }

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../support/renderApp';
-import { createConfiguredPhone, writeRawValue } from '../support/testPhone';
+import {
+  createConfiguredPhone,
+  readStoredValue,
+  writeRawValue,
+} from '../support/testPhone';
 
 function renderWithEventLog(json) {
   const phone = createConfiguredPhone({ pastUsedMin: [10, 10] });
@@ -38,6 +42,17 @@ it('recovers from a failed read with "Try again"', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('Active')).toBeOnTheScreen();
+});
+
+it('follows a readable Appearance setting', async () => {
+  const phone = createConfiguredPhone();
+  const value = { ...readStoredValue(phone, 'settings'), appearance: 'dark' };
+  writeRawValue(phone, 'settings', JSON.stringify({ schemaVersion: 1, value }));
+  writeRawValue(phone, 'eventLog', '{');
+
+  await renderApp(phone);
+
+  expect(screen.getByText('Your history')).toHaveStyle({ color: '#F9FAFB' });
 });
 
 it('keeps the streak when only the log is reset', async () => {

@@ -3,6 +3,7 @@ import {
   getButton,
   pressButton,
   renderApp,
+  renderPausedApp,
   saveNewLimit,
 } from '../support/renderApp';
 import { createConfiguredPhone } from '../support/testPhone';
@@ -93,7 +94,7 @@ it('notes the windows of a day that did not stop', async () => {
 });
 
 it('notes a raise in place of a stop', async () => {
-  await renderApp(createConfiguredPhone({ usedMin: 30 }));
+  await renderPausedApp();
   await saveNewLimit(60);
 
   await pressButton('Report');

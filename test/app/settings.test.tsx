@@ -119,6 +119,33 @@ describe('About', () => {
 });
 
 describe('Erase all data', () => {
+  it('erases once on a double tap', async () => {
+    const phone = await openSettings();
+    const eraseData = jest.spyOn(phone.services.screenTime, 'eraseData');
+    await pressButton('Erase all data');
+    const button = getButton('Erase');
+
+    await runAndSettle(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(eraseData).toHaveBeenCalledTimes(1);
+  });
+
+  it('cannot be cancelled once it runs', async () => {
+    const phone = await openSettings();
+    jest
+      .spyOn(phone.services.screenTime, 'eraseData')
+      .mockReturnValue(new Promise(() => {}));
+    await pressButton('Erase all data');
+    await pressButton('Erase');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Erase all data?')).toBeOnTheScreen();
+  });
+
   it('erases nothing when cancelled', async () => {
     const phone = await openSettings({ usedMin: 30 });
     const { storage } = phone.state;

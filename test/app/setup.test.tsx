@@ -10,6 +10,7 @@ import {
   pressButton,
   renderApp,
   runAndSettle,
+  runInBackground,
   terminateApp,
 } from '../support/renderApp';
 import {
@@ -33,6 +34,19 @@ describe('Permission', () => {
     await pressButton('Allow');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('moves on when access is turned on in the Settings app', async () => {
+    const phone = await renderApp(createFreshPhone());
+    await openPermission();
+    await pressButton('Allow');
+    await answerSystemDialog(phone, false);
+
+    await runInBackground(phone, () =>
+      phone.store.update({ authorizationStatus: 'approved' }),
+    );
+
+    expect(screen.getByText('Pick your apps')).toBeOnTheScreen();
   });
 
   it('ends Welcome for good once it is answered', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   pressButton,
   renderApp,
+  renderPausedApp,
   runAndSettle,
   takeExtraTime,
   terminateApp,
@@ -38,7 +39,7 @@ it('does not warn before the limit when the switch is off', async () => {
 });
 
 it('warns 2 minutes before extra time ends', async () => {
-  const phone = await renderApp(createConfiguredPhone({ usedMin: 30 }));
+  const phone = await renderPausedApp();
 
   await takeExtraTime(15);
 
@@ -54,7 +55,7 @@ it.each([
 ])(
   '%s cancels the warning before extra time ends',
   async (_name, cancelWarning) => {
-    const phone = await renderApp(createConfiguredPhone({ usedMin: 30 }));
+    const phone = await renderPausedApp();
     await takeExtraTime(15);
 
     await cancelWarning(phone);

@@ -13,11 +13,11 @@ describe('parseLimitInput', () => {
   );
 
   it.each([
-    ['0', 5, 'raisedToLowest'],
-    ['3', 5, 'raisedToLowest'],
+    ['0', 5, 'clampedToMinimum'],
+    ['3', 5, 'clampedToMinimum'],
     ['32', 30, 'roundedToStep'],
     ['33', 35, 'roundedToStep'],
-    ['605', 600, 'loweredToHighest'],
+    ['605', 600, 'clampedToMaximum'],
   ])('adjusts %j to %d', (text, limitMin, adjustment) => {
     expect(parseLimitInput(text)).toEqual({
       isValid: true,

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { changeLimit, revokeAccess } from '../../src/domain/commands';
+import { changeLimit } from '../../src/domain/commands';
 import { createInitialData } from '../../src/domain/initialData';
 import { reconcileData } from '../../src/domain/reconcile';
 import {
@@ -96,13 +96,29 @@ describe('day outcomes', () => {
     expect(data.dayRecords[0].usedMin).toBe(30);
   });
 
-  it('gives no credit for a day on which access was already off', () => {
+  it('gives no credit for a day on which the app was opened but nothing was monitored', () => {
     const context = createContext('2027-01-08T10:00');
     const openedData = reconcileData(createMonitoredData(), [], context);
 
-    const data = reconcileData(revokeAccess(openedData, context), [], context);
+    const data = reconcileData(
+      openedData,
+      [],
+      createContext('2027-01-09T10:00'),
+    );
 
-    expect(listOutcomes(data)).toEqual(['2027-01-06 kept']);
+    expect(listOutcomes(data)).toContain('2027-01-08 noData');
+  });
+
+  it('does not judge usage from before the last limit change whose record was reset', () => {
+    const usages = [createUsage('2027-01-05', { '20:00': 45 })];
+
+    const data = reconcileData(
+      createMonitoredData(),
+      usages,
+      createContext('2027-01-06T10:00'),
+    );
+
+    expect(listOutcomes(data)).toEqual(['2027-01-06 open']);
   });
 });
 

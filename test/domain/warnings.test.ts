@@ -1,4 +1,4 @@
-import { startUnlockWindow } from '../../src/domain/commands';
+import { changeLimit, startUnlockWindow } from '../../src/domain/commands';
 import {
   buildLimitWarning,
   buildWindowWarning,
@@ -38,6 +38,17 @@ describe('buildWindowWarning', () => {
     expect(formatLocalTime(buildWarningAt('2027-01-06T15:00').fireAt)).toBe(
       '2027-01-06 15:13',
     );
+  });
+
+  it('is null when a raised limit cannot be reached within the window', () => {
+    const context = createContext('2027-01-06T15:00');
+    const data = changeLimit(
+      startUnlockWindow(createPausedData(), 15, context),
+      50,
+      context,
+    );
+
+    expect(buildWindowWarning(data, context.now)).toBeNull();
   });
 
   it('is null for a window that lasts until midnight', () => {

@@ -1,7 +1,7 @@
 import { SAMPLE_SELECTION } from '../../dev/fakes/sampleHistory';
 import {
   changeLimit,
-  changePreferences,
+  changeSettings,
   changeSelection,
   endUnlockWindow,
   revokeAccess,
@@ -12,6 +12,9 @@ import { eraseAllData } from '../../src/redux/thunks/storage';
 import { syncState } from '../../src/redux/thunks/syncState';
 import { launchStore } from '../support/launchStore';
 import { createConfiguredPhone, createFreshPhone } from '../support/testPhone';
+
+// The timeouts of a killed app must never fire.
+jest.useFakeTimers();
 
 const STEP_NAMES = [
   'setItem',
@@ -37,7 +40,7 @@ function interceptSteps(service, beforeStep) {
 
 /** Runs the scenario's command, with a kill or a failure in place of step `faultIndex`. */
 async function runScenario(
-  { createPhone, preparation = syncState(), command },
+  { createPhone, preparation = syncState(), changePhone, command },
   fault,
   faultIndex,
 ) {
@@ -48,6 +51,7 @@ async function runScenario(
     screenTime: interceptSteps(phone.services.screenTime, () => beforeStep()),
   });
   await store.dispatch(preparation);
+  changePhone?.(phone);
 
   let stepCount = 0;
   const failure = await new Promise(resolve => {
@@ -101,7 +105,7 @@ describe.each([
   {
     name: 'startMonitoring',
     createPhone: () => createFreshPhone({ authorizationStatus: 'approved' }),
-    preparation: changePreferences({ authStatus: 'approved', onboarded: true }),
+    preparation: changeSettings({ authStatus: 'approved', onboarded: true }),
     command: startMonitoring(SAMPLE_SELECTION, 45),
   },
   {
@@ -131,14 +135,9 @@ describe.each([
     command: endUnlockWindow(),
   },
   {
-    name: 'changePreferences',
+    name: 'changeSettings',
     createPhone: createPausedPhone,
-    command: changePreferences({ warningsEnabled: false }),
-  },
-  {
-    name: 'revokeAccess',
-    createPhone: createPausedPhone,
-    command: revokeAccess(),
+    command: changeSettings({ warningsEnabled: false }),
   },
 ])('$name', scenario => {
   const runWithoutCommand = () =>
@@ -187,6 +186,24 @@ describe.each([
     );
   });
 });
+
+it.each(['kill', 'failure'])(
+  'the next launch completes revokeAccess after a %s at any step',
+  async fault => {
+    const scenario = {
+      createPhone: createPausedPhone,
+      changePhone: phone => phone.revokeAuthorization(),
+      command: revokeAccess(),
+    };
+    const revokedState = await getStateAfterRelaunch(
+      await runScenario(scenario),
+    );
+
+    for (const run of await runWithFaultAtEachStep(scenario, fault)) {
+      expect(await getStateAfterRelaunch(run)).toEqual(revokedState);
+    }
+  },
+);
 
 describe.each(['kill', 'failure'])(
   'eraseAllData with a %s at any step',

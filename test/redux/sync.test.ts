@@ -1,6 +1,6 @@
 import {
   changeLimit,
-  changePreferences,
+  changeSettings,
   startUnlockWindow,
 } from '../../src/redux/thunks/commands';
 import { syncState } from '../../src/redux/thunks/syncState';
@@ -21,7 +21,7 @@ async function launchSyncedStore(phoneOptions) {
 describe('storage writes', () => {
   it.each([
     ['a sync with nothing new', syncState(), []],
-    ['a preference', changePreferences({ appearance: 'dark' }), ['settings']],
+    ['a preference', changeSettings({ appearance: 'dark' }), ['settings']],
     ['a limit change', changeLimit(60), ['settings', 'dayRecords', 'eventLog']],
     [
       'a window',

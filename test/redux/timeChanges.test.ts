@@ -89,6 +89,24 @@ describe('travel', () => {
     ]);
   });
 
+  it('applies a limit changed after travel west to the day that had already begun', async () => {
+    const phone = createConfiguredPhone({
+      now: '2027-01-07T00:30',
+      pastUsedMin: [10],
+      usedMin: 2,
+    });
+    const store = await launchStore(phone);
+    await store.dispatch(syncState());
+    await setTimeZoneAndSync(store, 'America/New_York');
+
+    await store.dispatch(changeLimit(60));
+
+    expect(store.getData().dayRecords[1]).toMatchObject({
+      date: '2027-01-07',
+      limitMin: 60,
+    });
+  });
+
   it('keeps a window running for its elapsed duration', async () => {
     const store = await launchStore(createConfiguredPhone({ usedMin: 30 }));
     await store.dispatch(startUnlockWindow(15));
@@ -111,6 +129,21 @@ describe('a wrong clock', () => {
       '2027-01-05 10 kept',
       '2027-01-06 20 open',
     ]);
+  });
+
+  it('still judges missed days after the limit was changed years ahead', async () => {
+    const phone = createConfiguredPhone();
+    const store = await launchStore(phone);
+    phone.setClock('2031-05-01T10:00');
+    await store.dispatch(changeLimit(60));
+    await setClockAndSync(phone, store, '2027-01-06T14:00');
+
+    phone.advanceClock(MINUTES_PER_DAY);
+    phone.addUsage(40);
+    phone.advanceClock(MINUTES_PER_DAY);
+    await store.dispatch(syncState());
+
+    expect(listDays(store)).toContain('2027-01-07 40 kept');
   });
 
   it('restores the pause when it returns from tomorrow', async () => {

@@ -4,7 +4,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SAMPLE_SELECTION } from '../../dev/fakes/sampleHistory';
 import { App } from '../../src/App';
-import { createServices } from './testPhone';
+import { createConfiguredPhone, createServices } from './testPhone';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -47,6 +47,10 @@ export async function renderApp(phone, { services, onRender = () => {} } = {}) {
   );
   await advanceTimers(0);
   return phone;
+}
+
+export function renderPausedApp(phoneOptions) {
+  return renderApp(createConfiguredPhone({ usedMin: 30, ...phoneOptions }));
 }
 
 export function terminateApp(phone) {

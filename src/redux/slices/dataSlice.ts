@@ -33,6 +33,8 @@ export const dataSlice = createSlice({
   selectors: {
     selectStoredData: ({ stored }) => stored,
     selectSettings: ({ stored }) => stored.settings,
+    selectHasAccess: ({ stored }) => stored.settings.authStatus === 'approved',
+    selectHasSelection: ({ stored }) => stored.settings.selectionToken !== null,
     selectDayRecords: ({ stored }) => stored.dayRecords,
     selectStreak: ({ stored }) => stored.streak,
     selectEventLog: ({ stored }) => stored.eventLog,
@@ -54,6 +56,8 @@ export const {
   selectBlockState,
   selectDayRecords,
   selectEventLog,
+  selectHasAccess,
+  selectHasSelection,
   selectNextBoundary,
   selectSettings,
   selectStoredData,

@@ -9,9 +9,9 @@ import type {
 } from '../../types/storedData';
 import { applyChanges } from '../../utils/applyChanges';
 import type { FailureSource } from '../../types/failure';
-import { captureFailure } from '../captureFailure';
 import { dataChanged, selectStoredData } from '../slices/dataSlice';
 import type { AppThunk } from '../store';
+import { captureFailure } from './failures';
 import { applyPolicy, importUsage, runSync } from './syncSteps';
 
 /** Resolves null on success. After a failure, the previous state is in force. */
@@ -24,7 +24,7 @@ export type Command = AppThunk<FailureSource | null>;
 export function enqueueCommand(steps: AppThunk): Command {
   return (dispatch, _getState, { queue }) =>
     queue.enqueue(async () => {
-      const failure = await captureFailure(() => dispatch(steps));
+      const failure = await dispatch(captureFailure(steps));
       await dispatch(runSync());
       return failure;
     });
@@ -88,11 +88,15 @@ export function endUnlockWindow(): Command {
   return enqueuePolicyChange(commands.endUnlockWindow);
 }
 
+/** iOS has already revoked access, so this holds in memory even if the sync cannot save it. */
 export function revokeAccess(): Command {
-  return enqueuePolicyChange(commands.revokeAccess);
+  return enqueueCommand(async dispatch => {
+    const { data, context } = await dispatch(importUsage());
+    dispatch(dataChanged(commands.revokeAccess(data, context), context.now));
+  });
 }
 
-type Preferences = Pick<
+type IndependentSettings = Pick<
   Settings,
   | 'appearance'
   | 'authStatus'
@@ -102,7 +106,7 @@ type Preferences = Pick<
 >;
 
 /** Saves settings that affect neither the pause nor a day's outcome. */
-export function changePreferences(changes: Partial<Preferences>): Command {
+export function changeSettings(changes: Partial<IndependentSettings>): Command {
   return enqueueCommand(
     async (dispatch, getState, { clock, device, repository }) => {
       const data = selectStoredData(getState());

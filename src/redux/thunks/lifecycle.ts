@@ -36,8 +36,11 @@ function consumeUnlockRequest(): AppThunk {
 function activateApp(updateData: AppThunk<unknown>): AppThunk {
   return async (dispatch, _getState, { device }) => {
     dispatch(deviceInfoRead(device.getInfo()));
-    dispatch(readNotificationPermission());
-    await dispatch(updateData);
+    // Both are queued at once, so that an event which arrives meanwhile waits for the data.
+    await Promise.all([
+      dispatch(readNotificationPermission()),
+      dispatch(updateData),
+    ]);
     await dispatch(consumeUnlockRequest());
     await dispatch(checkAuthorization());
   };

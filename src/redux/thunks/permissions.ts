@@ -1,5 +1,4 @@
 import type { AuthorizationResult } from '../../types/screenTime';
-import { captureFailure } from '../captureFailure';
 import { selectSettings } from '../slices/dataSlice';
 import {
   notificationPermissionRead,
@@ -7,7 +6,8 @@ import {
 } from '../slices/deviceSlice';
 import { selectLoadStatus, selectSyncFailure } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
-import { changePreferences, revokeAccess } from './commands';
+import { changeSettings, revokeAccess } from './commands';
+import { awaitNotifier } from './failures';
 import { syncState } from './syncState';
 
 export type AuthorizationOutcome = AuthorizationResult | 'saveFailed';
@@ -22,7 +22,7 @@ export function requestAuthorization(): AppThunk<AuthorizationOutcome> {
       return result;
     }
     const failure = await dispatch(
-      changePreferences({ authStatus: result, onboarded: true }),
+      changeSettings({ authStatus: result, onboarded: true }),
     );
     return failure ? 'saveFailed' : result;
   };
@@ -49,7 +49,7 @@ export function checkAuthorization(): AppThunk {
     if (storedStatus === 'approved' && status === 'denied') {
       await dispatch(revokeAccess());
     } else if (storedStatus === 'denied' && status === 'approved') {
-      await dispatch(changePreferences({ authStatus: 'approved' }));
+      await dispatch(changeSettings({ authStatus: 'approved' }));
     } else if (selectSyncFailure(getState())) {
       // iOS can refuse a registration until the status has settled.
       await dispatch(syncState());
@@ -71,11 +71,11 @@ export function configureNotifications(): AppThunk {
 
 /** Queued, so that the next sync builds the policy from it. A failed read keeps the last value. */
 export function readNotificationPermission(): AppThunk {
-  return async (dispatch, _getState, { notifier, queue }) => {
-    await captureFailure(() =>
-      queue.enqueue(async () =>
-        dispatch(notificationPermissionRead(await notifier.getPermission())),
-      ),
-    );
-  };
+  return (dispatch, _getState, { notifier, queue }) =>
+    queue.enqueue(async () => {
+      const permission = await awaitNotifier(notifier.getPermission());
+      if (permission !== null) {
+        dispatch(notificationPermissionRead(permission));
+      }
+    });
 }

@@ -1,5 +1,4 @@
 import { createInitialData } from '../../domain/initialData';
-import { captureFailure } from '../captureFailure';
 import { dataChanged } from '../slices/dataSlice';
 import {
   loadFailed,
@@ -8,20 +7,23 @@ import {
 } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
 import { enqueueCommand, type Command } from './commands';
+import { awaitNotifier, awaitScreenTime, captureFailure } from './failures';
 import { importUsage } from './syncSteps';
 
 /** While any key is unreadable, no sync runs, so storage and the native policy stay as they are. */
 function readStorage(): AppThunk {
   return async (dispatch, _getState, { clock, device, repository }) => {
-    const result = await repository.load(createInitialData(clock.getNow()));
-    if (!result.isReadable) {
-      dispatch(loadFailed(result.unreadableKeys));
+    const { data, unreadableKeys } = await repository.load(
+      createInitialData(clock.getNow()),
+    );
+    device.setAppearance(data.settings.appearance);
+    dispatch(dataChanged(data, clock.getNow()));
+    if (unreadableKeys.length > 0) {
+      dispatch(loadFailed(unreadableKeys));
       return;
     }
-    device.setAppearance(result.data.settings.appearance);
-    dispatch(dataChanged(result.data, clock.getNow()));
     // The first frame shows today's usage. The sync that follows reports a failed import.
-    await captureFailure(() => dispatch(importUsage()));
+    await dispatch(captureFailure(importUsage()));
     dispatch(loadSucceeded());
   };
 }
@@ -43,8 +45,8 @@ export function resetUnreadableData(): Command {
 export function eraseAllData(): Command {
   return enqueueCommand(
     async (dispatch, _getState, { notifier, repository, screenTime }) => {
-      await screenTime.eraseData();
-      await captureFailure(() => notifier.setWindowWarning(null));
+      await awaitScreenTime(screenTime.eraseData());
+      await awaitNotifier(notifier.setWindowWarning(null));
       await repository.removeAllKeys();
       await dispatch(readStorage());
     },

@@ -6,11 +6,11 @@ import { buildShieldPolicy } from '../../domain/shieldPolicy';
 import { buildWindowWarning } from '../../domain/warnings';
 import type { DailyUsage } from '../../types/screenTime';
 import type { StoredData } from '../../types/storedData';
-import { captureFailure } from '../captureFailure';
 import { dataChanged, selectStoredData } from '../slices/dataSlice';
 import { selectNotificationPermission } from '../slices/deviceSlice';
 import { selectLoadStatus, syncFinished } from '../slices/sessionSlice';
 import type { AppThunk } from '../store';
+import { awaitNotifier, awaitScreenTime, captureFailure } from './failures';
 
 interface ImportResult {
   data: StoredData;
@@ -23,9 +23,8 @@ export function importUsage(): AppThunk<ImportResult> {
   return async (dispatch, getState, { clock, screenTime }) => {
     const previousData = selectStoredData(getState());
     try {
-      const usages = await screenTime.getDailyUsage(
-        getImportStartDate(previousData, clock.getNow()),
-      );
+      const sinceDate = getImportStartDate(previousData, clock.getNow());
+      const usages = await awaitScreenTime(screenTime.getDailyUsage(sinceDate));
       const context = { now: clock.getNow(), createId: () => uuid.v4() };
       const data = reconcileData(previousData, usages, context);
       dispatch(dataChanged(data, context.now));
@@ -45,7 +44,9 @@ export function applyPolicy(data: StoredData): AppThunk {
       selectNotificationPermission(getState()),
       clock.getNow(),
     );
-    return policy ? screenTime.applyPolicy(policy) : screenTime.clearPolicy();
+    return awaitScreenTime(
+      policy ? screenTime.applyPolicy(policy) : screenTime.clearPolicy(),
+    );
   };
 }
 
@@ -55,16 +56,15 @@ export function runSync(): AppThunk {
     if (selectLoadStatus(getState()) !== 'ready') {
       return;
     }
-    const importFailure = await captureFailure(() => dispatch(importUsage()));
+    const importFailure = await dispatch(captureFailure(importUsage()));
     const data = selectStoredData(getState());
-    const saveFailure = await captureFailure(() => repository.save(data));
-    const policyFailure = await captureFailure(() =>
-      dispatch(applyPolicy(data)),
+    const saveFailure = await dispatch(
+      captureFailure(() => repository.save(data)),
     );
-    // A warning that cannot be scheduled does not affect pausing, and the next sync retries it.
-    await captureFailure(() =>
+    const policyFailure = await dispatch(captureFailure(applyPolicy(data)));
+    dispatch(syncFinished(policyFailure ?? importFailure ?? saveFailure));
+    await awaitNotifier(
       notifier.setWindowWarning(buildWindowWarning(data, clock.getNow())),
     );
-    dispatch(syncFinished(importFailure ?? saveFailure ?? policyFailure));
   };
 }

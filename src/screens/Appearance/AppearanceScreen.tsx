@@ -6,7 +6,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { useCommand } from '../../hooks/useCommand';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/slices/dataSlice';
-import { changePreferences } from '../../redux/thunks/commands';
+import { changeSettings } from '../../redux/thunks/commands';
 import { APPEARANCE_PREFERENCES } from '../../types/device';
 import { styles } from './AppearanceScreen.styles';
 import { AppearanceChoice } from './components/AppearanceChoice';
@@ -27,7 +27,7 @@ export function AppearanceScreen() {
             key={appearance}
             appearance={appearance}
             isSelected={appearance === settings.appearance}
-            onPress={() => runCommand(changePreferences({ appearance }))}
+            onPress={() => runCommand(changeSettings({ appearance }))}
           />
         ))}
       </Card>

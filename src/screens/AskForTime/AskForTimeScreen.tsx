@@ -41,9 +41,9 @@ export function AskForTimeScreen({
     useAppSelector(selectTodayRecord) ?? {};
   const [durationMin, setDurationMin] = useState<UnlockDurationMin>(15);
   const now = useCurrentMinute();
-  const endText = calculateWindowEnd(now, durationMin).isCutAtMidnight
-    ? 'This window is cut at midnight.'
-    : 'The pause comes back by itself.';
+  const endText = calculateWindowEnd(now, durationMin).endsAt.isSame(now, 'day')
+    ? 'The pause comes back by itself.'
+    : 'This window ends at midnight.';
   const countdown = useUnlockCountdown(() =>
     runCommand(startUnlockWindow(durationMin)),
   );

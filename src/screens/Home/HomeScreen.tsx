@@ -55,12 +55,12 @@ export function HomeScreen() {
       {blockState === 'inactive' ? (
         <>
           <NoAppsCard onPickApps={openPickApps} />
-          {settings.limitSavedOn === null ? <HowItWorks /> : <StreakCard />}
+          {settings.limitChangedOn === null ? <HowItWorks /> : <StreakCard />}
         </>
       ) : (
         <>
           <UsageRing usedMin={usedMin} limitMin={limitMin} tone={tone} />
-          {blockState === 'active' && (
+          {usedMin < limitMin && (
             <RemainingTime usedMin={usedMin} limitMin={limitMin} />
           )}
           {blockState === 'paused' && (

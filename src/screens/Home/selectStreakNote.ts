@@ -1,6 +1,7 @@
 import { isDayOverLimit } from '../../domain/dayRecords';
 import {
   selectDayRecords,
+  selectHasSelection,
   selectSettings,
   selectStreak,
   selectTodayRecord,
@@ -11,14 +12,13 @@ import { formatLongDuration } from '../../utils/format';
 /** Returns what today means for the streak, or null when the streak simply continues. */
 export function selectStreakNote(state: RootState): string | null {
   const record = selectTodayRecord(state);
-  const { selectionToken, dailyLimitMin } = selectSettings(state);
-  if (record === null || selectionToken === null) {
-    return 'Days without a limit leave your streak as it is.';
+  const isOver = record !== null && isDayOverLimit(record);
+  if (record === null || (!selectHasSelection(state) && !isOver)) {
+    return 'A whole day without a limit leaves your streak as it is.';
   }
 
   const limitText = formatLongDuration(record.limitMin);
-  const isOver = isDayOverLimit(record);
-  if (dailyLimitMin > record.limitMin) {
+  if (selectSettings(state).dailyLimitMin > record.limitMin) {
     const nextStep = isOver
       ? 'A new streak starts tomorrow.'
       : 'Stay under that to keep the day.';
@@ -30,9 +30,9 @@ export function selectStreakNote(state: RootState): string | null {
   if (selectStreak(state).current > 0) {
     return null;
   }
-  const greeting =
+  const firstSentence =
     selectDayRecords(state)[0] === record
       ? 'This is day one.'
       : 'Today is a fresh start.';
-  return `${greeting} Stay under ${limitText} and your streak begins at midnight.`;
+  return `${firstSentence} Stay under ${limitText} and your streak begins at midnight.`;
 }

@@ -15,7 +15,7 @@ import { useStyles } from '../../hooks/useStyles';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useFlowNavigation } from '../../navigation/useFlowNavigation';
 import { useAppDispatch } from '../../redux/hooks';
-import { changePreferences } from '../../redux/thunks/commands';
+import { changeSettings } from '../../redux/thunks/commands';
 import { createStyles } from './PermissionScreen.styles';
 import { useAuthorizationRequest } from './useAuthorizationRequest';
 
@@ -33,7 +33,7 @@ export function PermissionScreen({
   });
 
   function skipPermission() {
-    dispatch(changePreferences({ onboarded: true }));
+    dispatch(changeSettings({ onboarded: true }));
     returnToHome();
   }
 

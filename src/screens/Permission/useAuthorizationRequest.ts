@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
-import { useAppDispatch } from '../../redux/hooks';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectHasAccess } from '../../redux/slices/dataSlice';
 import { requestAuthorization } from '../../redux/thunks/permissions';
 import {
   AUTHORIZATION_PROBLEMS,
@@ -11,6 +12,7 @@ const TIMEOUT_MS = 20_000;
 /** A request that timed out stays pending, so a late answer still counts. */
 export function useAuthorizationRequest(onApproved: () => void) {
   const dispatch = useAppDispatch();
+  const hasAccess = useAppSelector(selectHasAccess);
   const [status, setStatus] = useState<
     'idle' | 'waiting' | AuthorizationProblem
   >('idle');
@@ -22,12 +24,24 @@ export function useAuthorizationRequest(onApproved: () => void) {
     }
   }, [status]);
 
+  function handleApproval() {
+    setStatus('idle');
+    onApproved();
+  }
+
+  // The user can also turn access on in the Settings app.
+  const handleExternalApproval = useEffectEvent(handleApproval);
+  useEffect(() => {
+    if (hasAccess && status === 'denied') {
+      handleExternalApproval();
+    }
+  }, [hasAccess, status]);
+
   async function sendRequest() {
     setStatus('waiting');
     const outcome = await dispatch(requestAuthorization());
     if (outcome === 'approved') {
-      setStatus('idle');
-      onApproved();
+      handleApproval();
     } else {
       setStatus(outcome);
     }

@@ -16,6 +16,7 @@ import { useServices } from '../../context/ServicesContext';
 import { EMPTY_SELECTION, findSelectionProblem } from '../../domain/selection';
 import { useCommand } from '../../hooks/useCommand';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useRequiredAccess } from '../../navigation/useRequiredAccess';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSavedSelection } from '../../redux/selectors';
 import { changeSelection } from '../../redux/thunks/commands';
@@ -30,6 +31,7 @@ const PICKER_TEXT = {
 };
 
 export function PickAppsScreen({ navigation }: RootScreenProps<'PickApps'>) {
+  useRequiredAccess();
   const { screenTime } = useServices();
   const { runCommand, isRunning, failure } = useCommand();
   const savedSelection = useAppSelector(selectSavedSelection);

@@ -1,4 +1,5 @@
-import { isStoppedAtLimit, type DaySummary } from '../../domain/weekReport';
+import { isStoppedAtLimit } from '../../domain/dayRecords';
+import type { DaySummary } from '../../domain/weekReport';
 import { formatCount, formatDuration } from '../../utils/format';
 
 export function getDayNote({ record }: DaySummary): string | undefined {

@@ -9,6 +9,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { useCommand } from '../../hooks/useCommand';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useFlowNavigation } from '../../navigation/useFlowNavigation';
+import { useRequiredAccess } from '../../navigation/useRequiredAccess';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSettings } from '../../redux/slices/dataSlice';
 import { changeLimit, startMonitoring } from '../../redux/thunks/commands';
@@ -30,6 +31,7 @@ function getLead(
 }
 
 export function SetLimitScreen({ route }: RootScreenProps<'SetLimit'>) {
+  useRequiredAccess();
   const selection = route.params?.selection;
   const { returnToHome } = useFlowNavigation();
   const { runCommand, isRunning, failure } = useCommand();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { LIMIT_RANGE } from '../../constants/rules';
+import { LIMIT_MINUTES } from '../../constants/rules';
 import {
   normalizeLimit,
   parseLimitInput,
@@ -14,9 +14,9 @@ function describeInput(
   const messages = {
     empty: `No number was entered, so the limit stays at ${limitMin}.`,
     notWholeMinutes: `That is not a whole number of minutes, so the limit stays at ${limitMin}.`,
-    raisedToLowest: `The shortest limit is ${limitMin} minutes.`,
-    loweredToHighest: `The longest limit is ${limitMin} minutes.`,
-    roundedToStep: `Limits go in steps of ${LIMIT_RANGE.stepMin}, so that makes ${limitMin}.`,
+    clampedToMinimum: `The shortest limit is ${limitMin} minutes.`,
+    clampedToMaximum: `The longest limit is ${limitMin} minutes.`,
+    roundedToStep: `Limits go in steps of ${LIMIT_MINUTES.step}, so that makes ${limitMin}.`,
   };
   return messages[reason];
 }
@@ -36,7 +36,7 @@ export function useLimitInput(initialLimitMin: number) {
   return {
     limitMin,
     text: isTyping ? typedText : String(limitMin),
-    message: reason && describeInput(reason, limitMin),
+    message: reason && !isTyping ? describeInput(reason, limitMin) : null,
     isTextValid: parsed.isValid,
 
     changeText(text: string) {
@@ -44,7 +44,7 @@ export function useLimitInput(initialLimitMin: number) {
       setTypedText(text);
     },
 
-    /** Shows `limitMin` in the field and keeps the message about the typed text. */
+    /** Shows `limitMin` in the field and a message about the typed text. */
     finishTyping() {
       setIsTyping(false);
       setPreviousLimitMin(limitMin);

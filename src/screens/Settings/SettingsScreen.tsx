@@ -45,7 +45,7 @@ export function SettingsScreen() {
   const notificationPermission = useAppSelector(selectNotificationPermission);
   const update = useAppSelector(selectAvailableUpdate);
   const limitText =
-    settings.limitSavedOn === null
+    settings.limitChangedOn === null
       ? 'Not set'
       : formatDuration(settings.dailyLimitMin);
 

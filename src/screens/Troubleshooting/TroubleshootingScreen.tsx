@@ -12,7 +12,11 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { describeSelection } from '../../domain/selection';
 import { useFlowNavigation } from '../../navigation/useFlowNavigation';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectSettings } from '../../redux/slices/dataSlice';
+import {
+  selectHasAccess,
+  selectHasSelection,
+  selectSettings,
+} from '../../redux/slices/dataSlice';
 import { selectNotificationPermission } from '../../redux/slices/deviceSlice';
 import { selectSyncFailure } from '../../redux/slices/sessionSlice';
 import { configureNotifications } from '../../redux/thunks/permissions';
@@ -27,7 +31,8 @@ export function TroubleshootingScreen() {
   const settings = useAppSelector(selectSettings);
   const notificationPermission = useAppSelector(selectNotificationPermission);
   const syncFailure = useAppSelector(selectSyncFailure);
-  const hasSelection = settings.selectionToken !== null;
+  const hasAccess = useAppSelector(selectHasAccess);
+  const hasSelection = useAppSelector(selectHasSelection);
   const { isMonitoring, restartMonitoring } = useMonitoringStatus(hasSelection);
 
   return (
@@ -40,7 +45,7 @@ export function TroubleshootingScreen() {
         <CheckRow
           icon={ShieldCheck}
           label="Screen Time access"
-          isPassing={settings.authStatus === 'approved'}
+          isPassing={hasAccess}
           passingText="Allowed"
           failingText="Not allowed"
           fixLabel="Allow"

@@ -30,9 +30,11 @@ export class StorageWriteError extends Error {
   }
 }
 
-export type LoadResult =
-  | { isReadable: true; data: StoredData }
-  | { isReadable: false; unreadableKeys: UnreadableKey[] };
+interface LoadResult {
+  data: StoredData;
+  /** Nothing may be saved while this is not empty: `data` has only initial values for them. */
+  unreadableKeys: UnreadableKey[];
+}
 
 /** Reads and writes `StoredData`, and tracks which values are already in storage. */
 export class DataRepository {
@@ -43,7 +45,7 @@ export class DataRepository {
     this.storage = storage;
   }
 
-  /** An absent key takes its value from `initialData`. An unreadable key never does. */
+  /** An absent key takes its value from `initialData`. */
   async load(initialData: StoredData): Promise<LoadResult> {
     const data = { ...initialData };
     const unreadableKeys: UnreadableKey[] = [];
@@ -57,9 +59,7 @@ export class DataRepository {
       }
     };
     await Promise.all(WRITE_ORDER.map(loadKey));
-    return unreadableKeys.length === 0
-      ? { isReadable: true, data }
-      : { isReadable: false, unreadableKeys };
+    return { data, unreadableKeys };
   }
 
   /** Writes the values of `data` that are not the ones last read or written. */

@@ -18,10 +18,14 @@ export function ExtraTimeControls({ isUnderLimit }: { isUnderLimit: boolean }) {
 
   return (
     <>
-      <AppText muted centered>
-        {remainingMin > 0 ? formatLongDuration(remainingMin) : 'Under a minute'}{' '}
-        left. Switch back to your app.
-      </AppText>
+      {!isUnderLimit && (
+        <AppText muted centered>
+          {remainingMin > 0
+            ? formatLongDuration(remainingMin)
+            : 'Under a minute'}{' '}
+          left. Switch back to your app.
+        </AppText>
+      )}
       <Button
         label={isUnderLimit ? 'End extra time' : 'Pause again now'}
         icon={Pause}

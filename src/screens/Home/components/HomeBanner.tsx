@@ -1,25 +1,33 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '../../../components/Button';
 import { useFlowNavigation } from '../../../navigation/useFlowNavigation';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectSettings } from '../../../redux/slices/dataSlice';
-import { selectNotificationPermission } from '../../../redux/slices/deviceSlice';
+import { selectIsNotificationPromptDue } from '../../../redux/selectors';
+import { selectHasAccess } from '../../../redux/slices/dataSlice';
 import { selectSyncFailure } from '../../../redux/slices/sessionSlice';
-import { changePreferences } from '../../../redux/thunks/commands';
-import { configureNotifications } from '../../../redux/thunks/permissions';
 import { syncState } from '../../../redux/thunks/syncState';
+import type { FailureSource } from '../../../types/failure';
 import { BannerCard } from './BannerCard';
+import { NotificationPrompt } from './NotificationPrompt';
 
-const SYNC_FAILURE_TEXTS = {
+const SYNC_FAILURE_TEXTS: Record<
+  FailureSource,
+  { title: string; message: string }
+> = {
   screenTime: {
     title: 'Pausing may not be working',
     message: 'Screen Time did not answer. If this stays, restart your iPhone.',
   },
   storage: {
     title: 'Today is not being saved',
-    message: 'Your iPhone may be out of storage. Pausing still works.',
+    message:
+      'Your iPhone may be out of storage, which can stop the counting too.',
+  },
+  app: {
+    title: 'Today may be out of date',
+    message:
+      'Something went wrong in Tilmorrow. If this stays, look for an update.',
   },
 };
 
@@ -27,12 +35,11 @@ const SYNC_FAILURE_TEXTS = {
 export function HomeBanner() {
   const dispatch = useAppDispatch();
   const { navigate } = useFlowNavigation();
-  const { authStatus, selectionToken, notificationPromptDismissed } =
-    useAppSelector(selectSettings);
+  const hasAccess = useAppSelector(selectHasAccess);
   const syncFailure = useAppSelector(selectSyncFailure);
-  const notificationPermission = useAppSelector(selectNotificationPermission);
+  const isNotificationPromptDue = useAppSelector(selectIsNotificationPromptDue);
 
-  if (authStatus !== 'approved') {
+  if (!hasAccess) {
     return (
       <BannerCard
         icon={ShieldOff}
@@ -65,32 +72,5 @@ export function HomeBanner() {
       </BannerCard>
     );
   }
-  if (
-    selectionToken !== null &&
-    notificationPermission === 'notDetermined' &&
-    !notificationPromptDismissed
-  ) {
-    return (
-      <BannerCard
-        icon={BellRing}
-        tone="accent"
-        title="Get a warning first"
-        message="Notifications warn you before a pause and let you ask for time from it."
-      >
-        <Button
-          label="Turn on"
-          isCompact
-          onPress={() => dispatch(configureNotifications())}
-        />
-        <Button
-          label="Later"
-          variant="plain"
-          onPress={() =>
-            dispatch(changePreferences({ notificationPromptDismissed: true }))
-          }
-        />
-      </BannerCard>
-    );
-  }
-  return null;
+  return isNotificationPromptDue && <NotificationPrompt />;
 }

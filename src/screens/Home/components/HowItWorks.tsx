@@ -17,7 +17,7 @@ export function HowItWorks() {
         icon={Hourglass}
         tone="extra"
         label="More time if you need it"
-        description="Hold for 15 or 30 minutes"
+        description="Ask for 15 or 30 more minutes"
       />
       <ListRow
         icon={Flame}

@@ -37,7 +37,14 @@ function buildNotice(
   const streakCost =
     streakDays > 0 && !isOver ? 'ends your streak' : 'today counts as over';
   const notices: Record<LimitConsequence, NoticeContent> = {
-    none: buildStreakHint(limitMin),
+    none: isOver
+      ? {
+          icon: Flame,
+          tone: 'neutral',
+          message:
+            'Today already counts as over. A new streak starts tomorrow.',
+        }
+      : buildStreakHint(limitMin),
     pausesNow: {
       icon: Pause,
       tone: 'paused',

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import type { Palette } from '../../../constants/palette';
-import { LIMIT_RANGE } from '../../../constants/rules';
+import { LIMIT_MINUTES } from '../../../constants/rules';
 import { getMaxFontScale, TEXT_STYLES } from '../../../constants/typography';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -14,7 +14,7 @@ import { formatDuration } from '../../../utils/format';
 import type { LimitInput } from '../useLimitInput';
 import { StepButton } from './StepButton';
 
-const { lowestMin, highestMin, stepMin } = LIMIT_RANGE;
+const { minimum, maximum, step } = LIMIT_MINUTES;
 
 export function LimitStepper({ input }: { input: LimitInput }) {
   const { palette } = useTheme();
@@ -30,8 +30,8 @@ export function LimitStepper({ input }: { input: LimitInput }) {
           icon={Minus}
           label="Decrease limit"
           valueText={`${limitMin} minutes`}
-          disabled={limitMin === lowestMin}
-          onStep={() => input.selectLimit(limitMin - stepMin)}
+          disabled={limitMin === minimum}
+          onStep={() => input.selectLimit(limitMin - step)}
         />
         <TextInput
           aria-label="Daily limit in minutes"
@@ -52,8 +52,8 @@ export function LimitStepper({ input }: { input: LimitInput }) {
           icon={Plus}
           label="Increase limit"
           valueText={`${limitMin} minutes`}
-          disabled={limitMin === highestMin}
-          onStep={() => input.selectLimit(limitMin + stepMin)}
+          disabled={limitMin === maximum}
+          onStep={() => input.selectLimit(limitMin + step)}
         />
       </View>
       <AppText muted centered>

@@ -6,7 +6,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectSettings } from '../../../redux/slices/dataSlice';
 import { selectNotificationPermission } from '../../../redux/slices/deviceSlice';
-import { changePreferences } from '../../../redux/thunks/commands';
+import { changeSettings } from '../../../redux/thunks/commands';
 import { SwitchIndicator } from './SwitchIndicator';
 
 /** The whole row is the control, because the switch alone is under 44 pt high. */
@@ -26,7 +26,7 @@ export function WarningsRow() {
         aria-label={`Warnings, ${description}`}
         aria-checked={warningsEnabled}
         onPress={() =>
-          runCommand(changePreferences({ warningsEnabled: !warningsEnabled }))
+          runCommand(changeSettings({ warningsEnabled: !warningsEnabled }))
         }
       >
         <ListRow

@@ -3,6 +3,7 @@ import { isShielded } from '../../src/domain/blockState';
 import { toDateKey } from '../../src/domain/calendar';
 import { isWithinWindow } from '../../src/domain/unlockWindow';
 import { getUsedMin } from '../../src/domain/usage';
+import type { Timestamp } from '../../src/types/primitives';
 import type { ScreenTimeEvent } from '../../src/types/screenTime';
 import { Emitter } from './Emitter';
 import type { FakeNotifier } from './FakeNotifier';
@@ -80,6 +81,15 @@ export class FakeExtensions {
         policy.unlockRequestNotification,
       );
     }
+  }
+
+  consumeUnlockRequest(): Timestamp | null {
+    const { unlockRequestedAt } = this.store.state;
+    if (unlockRequestedAt !== null) {
+      this.store.update({ unlockRequestedAt: null });
+      this.notifier.removeNotification('unlock-request');
+    }
+    return unlockRequestedAt;
   }
 
   /** An event is lost unless the app is active. */

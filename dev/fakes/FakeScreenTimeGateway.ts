@@ -89,9 +89,7 @@ export class FakeScreenTimeGateway implements ScreenTimeGateway {
   }
 
   async consumeUnlockRequest(): Promise<Timestamp | null> {
-    const { unlockRequestedAt } = this.store.state;
-    this.store.update({ unlockRequestedAt: null });
-    return unlockRequestedAt;
+    return this.extensions.consumeUnlockRequest();
   }
 
   async eraseData(): Promise<void> {

@@ -28,7 +28,7 @@ export interface ScreenTimeGateway {
   clearPolicy(): Promise<void>;
   /** Whether iOS has a valid usage activity registered. */
   isMonitoring(): Promise<boolean>;
-  /** Resolves one entry per readable usage file from `sinceDate` on, oldest first. */
+  /** Resolves one entry per usage file from `sinceDate` on, oldest first. A read error rejects. */
   getDailyUsage(sinceDate: DateKey): Promise<DailyUsage[]>;
   /** Resolves the time of the last "Ask for time" press on the shield, once. */
   consumeUnlockRequest(): Promise<Timestamp | null>;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 
 export const styles = StyleSheet.create({
-  header: {
+  titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

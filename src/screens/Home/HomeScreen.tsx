@@ -39,16 +39,16 @@ export function HomeScreen() {
 
   return (
     <Screen tone={tone} hasTabBar>
-      <View style={styles.header}>
-        <View>
-          <AppText variant="caption" muted>
-            {formatDate(today)}
-          </AppText>
+      <View>
+        <AppText variant="caption" muted>
+          {formatDate(today)}
+        </AppText>
+        <View style={styles.titleRow}>
           <AppText role="heading" variant="title">
             Today
           </AppText>
+          {blockState !== 'inactive' && <StateBadge blockState={blockState} />}
         </View>
-        {blockState !== 'inactive' && <StateBadge blockState={blockState} />}
       </View>
       <HomeBanner />
 

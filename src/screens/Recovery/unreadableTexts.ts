@@ -14,7 +14,7 @@ export const KEY_TEXTS: Record<
   },
   dayRecords: {
     label: 'Your daily totals',
-    resetEffect: 'The report and your current streak  start over.',
+    resetEffect: 'The report and your current streak start over.',
   },
   streak: {
     label: 'Your streak',

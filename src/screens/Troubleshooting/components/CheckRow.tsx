@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { useTheme } from '../../../context/ThemeContext';
@@ -51,7 +52,15 @@ export function CheckRow({
       tone="paused"
       label={label}
       description={failingText}
-      accessory={<Button label={fixLabel} isCompact onPress={onFix} />}
+      accessory={
+        <View style={styles.fixButton}>
+          <Button label={fixLabel} isCompact onPress={onFix} />
+        </View>
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fixButton: { minWidth: 96 },
+});

@@ -1,5 +1,7 @@
 /** Each function takes a phone with some history to the state that its key names. */
 
+const NUMBER_PAD_HEIGHT = 216;
+
 function listDays(...usedMins) {
   return usedMins.map(usedMin => (usedMin === null ? null : { usedMin }));
 }
@@ -108,6 +110,15 @@ module.exports = {
 
   'set-limit-editing': app => editLimit(app, 18, 30),
   'set-limit-lowering': app => editLimit(app, 18, 15),
+  'set-limit-above-keyboard': async app => {
+    await editLimit(app, 18, 15);
+    const { width, height } = app.page.viewportSize();
+    await app.page.setViewportSize({
+      width,
+      height: height - NUMBER_PAD_HEIGHT,
+    });
+    await app.getLimitField().focus();
+  },
   'set-limit-raising': app => editLimit(app, 18, 60),
   'set-limit-raising-paused': app => editLimit(app, 30, 45),
 

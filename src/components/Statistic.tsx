@@ -31,6 +31,6 @@ export function Statistic({
 
 const styles = StyleSheet.create({
   statistic: { flexShrink: 1 },
-  alignEnd: { alignItems: 'flex-end', marginLeft: 'auto' },
+  alignEnd: { alignItems: 'flex-end' },
   endText: { textAlign: 'right' },
 });

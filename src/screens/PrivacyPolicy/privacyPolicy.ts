@@ -34,7 +34,7 @@ export const PRIVACY_POLICY: TextCardContent[] = [
     icon: Send,
     title: 'What leaves this iPhone',
     paragraphs: [
-      'A crash report, when the app hits an error: the kind of error, where in the app’s code it happened, the app version and the iOS version. The error’s message is never sent. Our server writes the report to its log, with the time it arrived.',
+      'A crash report, when the app hits an error: the kind of error, where in the app’s code it happened, the app version and the iOS version. The error’s message is never sent. Our server writes the report to its log, with the time it arrived, and does not delete it automatically.',
       'An update check, once each time the app starts: the app version.',
       'Neither holds your apps, the token, your usage or an identifier. As with any internet request, our server sees your IP address. It holds the address in memory only, to limit repeated requests, and never logs it.',
       'If you share analytics with app developers in your iPhone’s settings, Apple may also send us its own crash reports.',

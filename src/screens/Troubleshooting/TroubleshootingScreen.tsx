@@ -44,7 +44,7 @@ export function TroubleshootingScreen() {
       <ListSection>
         <CheckRow
           icon={ShieldCheck}
-          label="Screen Time access"
+          label="Screen Time"
           isPassing={hasAccess}
           passingText="Allowed"
           failingText="Not allowed"

@@ -26,12 +26,19 @@ export function StreakCard() {
         ) : (
           <IconTile icon={Sprout} />
         )}
-        <Statistic label="Current streak" value={formatCount(current, 'day')} />
-        <Statistic
-          label="Best streak"
-          value={formatCount(best, 'day')}
-          alignEnd
-        />
+        <View style={styles.column}>
+          <Statistic
+            label="Current streak"
+            value={formatCount(current, 'day')}
+          />
+        </View>
+        <View style={styles.column}>
+          <Statistic
+            label="Best streak"
+            value={formatCount(best, 'day')}
+            alignEnd
+          />
+        </View>
       </View>
       <View style={styles.days}>
         {days.map(day => (
@@ -49,5 +56,6 @@ export function StreakCard() {
 
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  column: { flex: 1 },
   days: { flexDirection: 'row', justifyContent: 'space-between' },
 });

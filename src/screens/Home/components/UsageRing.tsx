@@ -16,7 +16,7 @@ function DurationFigure({ durationMin }: { durationMin: number }) {
         .map((word, index) => (
           <AppText
             key={index}
-            variant={index % 2 === 0 ? numberVariant : 'compactBold'}
+            variant={index % 2 === 0 ? numberVariant : 'heading'}
           >
             {word}
           </AppText>

@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     gap: SPACING.small,
   },
 });

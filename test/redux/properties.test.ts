@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { toDateKey } from '../../src/domain/calendar';
+import { getUsedMin } from '../../src/domain/usage';
 import { syncState } from '../../src/redux/thunks/syncState';
 import {
   faultySequence,
@@ -102,7 +103,7 @@ describe('with no lost callback', () => {
           ...changesInForce.map(({ limitMin }) => limitMin),
         );
         expect(outcome).toBe(
-          (phone.state.trueUsageMin[date] ?? 0) >= lowestLimitMin
+          getUsedMin(phone.state.usageFiles[date]) >= lowestLimitMin
             ? 'over'
             : 'kept',
         );

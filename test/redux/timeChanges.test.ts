@@ -41,6 +41,16 @@ it.each([
   expect(store.getData().streak.current).toBe(3);
 });
 
+it('keeps a day whose last allowed minute ends exactly at midnight', async () => {
+  const phone = createConfiguredPhone({ now: '2027-01-06T23:30' });
+  const store = await launchStore(phone);
+
+  phone.addUsage(30);
+  await store.dispatch(syncState());
+
+  expect(listDays(store)).toEqual(['2027-01-06 29 kept', '2027-01-07 0 open']);
+});
+
 describe('travel', () => {
   it('starts a new day when travel east crosses midnight', async () => {
     const store = await launchStore(

@@ -52,6 +52,17 @@ it('keeps a day whose last allowed minute ends exactly at midnight', async () =>
 });
 
 describe('travel', () => {
+  async function launchAndPassMidnight() {
+    const phone = createConfiguredPhone({
+      now: '2027-01-06T23:00',
+      usedMin: 20,
+    });
+    const store = await launchStore(phone);
+    phone.advanceClock(120);
+    await store.dispatch(syncState());
+    return { phone, store };
+  }
+
   it('starts a new day when travel east crosses midnight', async () => {
     const store = await launchStore(
       createConfiguredPhone({ now: '2027-01-06T20:00', usedMin: 30 }),
@@ -66,13 +77,7 @@ describe('travel', () => {
   });
 
   it('reopens yesterday with its usage when travel west crosses midnight', async () => {
-    const phone = createConfiguredPhone({
-      now: '2027-01-06T23:00',
-      usedMin: 20,
-    });
-    const store = await launchStore(phone);
-    phone.advanceClock(120);
-    await store.dispatch(syncState());
+    const { store } = await launchAndPassMidnight();
 
     await setTimeZoneAndSync(store, 'America/New_York');
 
@@ -80,13 +85,7 @@ describe('travel', () => {
   });
 
   it('imports usage that travel west added to a closed day while the app was closed', async () => {
-    const phone = createConfiguredPhone({
-      now: '2027-01-06T23:00',
-      usedMin: 20,
-    });
-    const store = await launchStore(phone);
-    phone.advanceClock(120);
-    await store.dispatch(syncState());
+    const { phone, store } = await launchAndPassMidnight();
 
     globalThis.setTimeZone('America/New_York');
     phone.addUsage(10);

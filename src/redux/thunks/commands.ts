@@ -1,6 +1,7 @@
 import * as commands from '../../domain/commands';
 import { reconcileData } from '../../domain/reconcile';
 import type { RuleContext } from '../../domain/RuleContext';
+import type { FailureSource } from '../../types/failure';
 import type { AppSelection } from '../../types/screenTime';
 import type {
   Settings,
@@ -8,7 +9,6 @@ import type {
   UnlockDurationMin,
 } from '../../types/storedData';
 import { applyChanges } from '../../utils/applyChanges';
-import type { FailureSource } from '../../types/failure';
 import { dataChanged, selectStoredData } from '../slices/dataSlice';
 import type { AppThunk } from '../store';
 import { captureFailure } from './failures';

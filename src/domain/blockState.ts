@@ -2,7 +2,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 import type { ShieldPolicy } from '../types/screenTime';
 import type { StoredData } from '../types/storedData';
 import { getNextMidnight, toDateKey } from './calendar';
-import { findDayRecord } from './dayRecords';
+import { getRecordedUsageMin } from './dayRecords';
 import { findActiveWindow, isWithinWindow } from './unlockWindow';
 
 export type BlockState = 'inactive' | 'active' | 'paused' | 'extra';
@@ -51,7 +51,7 @@ export function getBlockState(data: StoredData, now: Dayjs): BlockState {
   if (findActiveWindow(data.unlockWindows, now)) {
     return 'extra';
   }
-  const usedMin = findDayRecord(data.dayRecords, toDateKey(now))?.usedMin ?? 0;
+  const usedMin = getRecordedUsageMin(data.dayRecords, toDateKey(now));
   return isShielded(rule, usedMin, now) ? 'paused' : 'active';
 }
 

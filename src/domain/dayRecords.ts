@@ -10,6 +10,13 @@ export function findDayRecord(
   return record?.date === date ? record : null;
 }
 
+export function getRecordedUsageMin(
+  dayRecords: DayRecord[],
+  date: DateKey,
+): number {
+  return findDayRecord(dayRecords, date)?.usedMin ?? 0;
+}
+
 export function isDayOverLimit(record: DayRecord): boolean {
   return record.reachedLimitAt !== null || record.extraWindows > 0;
 }

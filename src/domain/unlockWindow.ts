@@ -22,6 +22,11 @@ export function calculateWindowEnd(
   };
 }
 
+/** False for a window that lasts until the limit resets, so that no pause follows it. */
+export function endsBeforeMidnight(endsAt: Dayjs, now: Dayjs): boolean {
+  return endsAt.isBefore(getNextMidnight(now));
+}
+
 /** Whether `now` is in the half-open interval [startedAt, endsAt). */
 export function isWithinWindow(
   { startedAt, endsAt }: Pick<UnlockWindow, 'startedAt' | 'endsAt'>,

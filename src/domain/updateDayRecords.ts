@@ -119,6 +119,7 @@ export function updateDayRecords(
     .map(record => applyLimitToTomorrow(record, settings, today))
     .map(record => {
       const outcome = getOutcome(record, usageByDate.has(record.date), today);
+      // This runs for every record, where `applyChanges` would allocate each time.
       return outcome === record.outcome ? record : { ...record, outcome };
     })
     // A later date remains from a clock that was ahead, or from travel west.

@@ -4,9 +4,11 @@ import type { ScheduledNotification } from '../types/notifications';
 import type { ShieldPolicy } from '../types/screenTime';
 import type { Settings, StoredData } from '../types/storedData';
 import { formatLongDuration } from '../utils/format';
-import { getNextMidnight, toDateKey } from './calendar';
-import { findDayRecord } from './dayRecords';
-import { findActiveWindow } from './unlockWindow';
+import { toDateKey } from './calendar';
+import { getRecordedUsageMin } from './dayRecords';
+import { endsBeforeMidnight, findActiveWindow } from './unlockWindow';
+
+const WARNING_BODY = 'A good moment to finish your thought.';
 
 /** Returns the usage at which the day's time counts as nearly used up. */
 export function getWarningThresholdMin(limitMin: number): number {
@@ -24,7 +26,7 @@ export function buildLimitWarning({
   return {
     thresholdMin,
     title: `${formatLongDuration(dailyLimitMin - thresholdMin)} left today`,
-    body: 'A good moment to finish your thought.',
+    body: WARNING_BODY,
   };
 }
 
@@ -46,15 +48,15 @@ export function buildWindowWarning(
   }
   const endsAt = dayjs(activeWindow.endsAt);
   const fireAt = endsAt.subtract(WINDOW_WARNING_LEAD_MIN, 'minute');
-  const usedMin = findDayRecord(dayRecords, toDateKey(now))?.usedMin ?? 0;
+  const usedMin = getRecordedUsageMin(dayRecords, toDateKey(now));
   const canReachLimit =
     usedMin + endsAt.diff(now, 'minute') >= settings.dailyLimitMin;
-  if (!canReachLimit || !endsAt.isBefore(getNextMidnight(now))) {
+  if (!canReachLimit || !endsBeforeMidnight(endsAt, now)) {
     return null;
   }
   return {
     fireAt: fireAt.toISOString(),
     title: `Extra time ends in ${formatLongDuration(WINDOW_WARNING_LEAD_MIN)}`,
-    body: 'A good moment to finish your thought.',
+    body: WARNING_BODY,
   };
 }

@@ -10,7 +10,10 @@ import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { UNLOCK_DURATIONS_MIN } from '../../constants/rules';
-import { calculateWindowEnd } from '../../domain/unlockWindow';
+import {
+  calculateWindowEnd,
+  endsBeforeMidnight,
+} from '../../domain/unlockWindow';
 import { useCommand } from '../../hooks/useCommand';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useStyles } from '../../hooks/useStyles';
@@ -41,7 +44,8 @@ export function AskForTimeScreen({
     useAppSelector(selectTodayRecord) ?? {};
   const [durationMin, setDurationMin] = useState<UnlockDurationMin>(15);
   const now = useCurrentMinute();
-  const endText = calculateWindowEnd(now, durationMin).endsAt.isSame(now, 'day')
+  const { endsAt } = calculateWindowEnd(now, durationMin);
+  const endText = endsBeforeMidnight(endsAt, now)
     ? 'The pause comes back by itself.'
     : 'This window ends at midnight.';
   const countdown = useUnlockCountdown(() =>

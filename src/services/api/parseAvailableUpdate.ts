@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-
 import type { AvailableUpdate } from './ApiClient';
 import { isHttpsUrl } from './isHttpsUrl';
 

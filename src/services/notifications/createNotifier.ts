@@ -47,7 +47,7 @@ async function scheduleWindowWarning({
   );
 }
 
-/** Call it from the entry point: notifee drops the events that arrive before its handlers exist. */
+/** Call it from the entry point, because a press can arrive before the first render. */
 export function createNotifier(): Notifier {
   let pressListener: (() => void) | null = null;
   let hasUndeliveredPress = false;

@@ -9,7 +9,11 @@ import { checkAuthorization } from '../../src/redux/thunks/permissions';
 import { eraseAllData } from '../../src/redux/thunks/storage';
 import { syncState } from '../../src/redux/thunks/syncState';
 import { launchStore } from '../support/launchStore';
-import { createConfiguredPhone } from '../support/testPhone';
+import {
+  createConfiguredPhone,
+  readStoredValue,
+  writeRawValue,
+} from '../support/testPhone';
 
 const PENDING_PROMISE = new Promise(() => {});
 
@@ -35,6 +39,21 @@ it('reports a failed registration ahead of a failed save', async () => {
   );
 
   expect(selectSyncFailure(store.getState())).toBe('screenTime');
+});
+
+it('restores the previous value when a refused write still reaches storage', async () => {
+  const phone = createConfiguredPhone();
+  const store = await launchStore(phone);
+  jest
+    .spyOn(phone.services.storage, 'setItem')
+    .mockImplementationOnce(async (_key, json) => {
+      writeRawValue(phone, 'settings', json);
+      throw new Error('Failed to write manifest file');
+    });
+
+  await store.dispatch(changeLimit(60));
+
+  expect(readStoredValue(phone, 'settings').dailyLimitMin).toBe(30);
 });
 
 it('fails a command whose native call never returns', async () => {

@@ -67,7 +67,7 @@ export class DataRepository {
     for (const key of WRITE_ORDER) {
       const value = data[key];
       if (value !== undefined && value !== this.savedValues.get(key)) {
-        await wrapWriteError(
+        await this.awaitWrite(
           key,
           this.storage.setItem(getStorageKey(key), encodeValue(value)),
         );
@@ -78,8 +78,7 @@ export class DataRepository {
 
   async removeKeys(keys: StoredKey[]): Promise<void> {
     for (const key of keys) {
-      await wrapWriteError(key, this.storage.removeItem(getStorageKey(key)));
-      this.savedValues.delete(key);
+      await this.awaitWrite(key, this.storage.removeItem(getStorageKey(key)));
     }
   }
 
@@ -101,15 +100,18 @@ export class DataRepository {
       return { isReadable: false, cause: 'readFailed' };
     }
   }
-}
 
-async function wrapWriteError(
-  key: StoredKey,
-  write: Promise<void>,
-): Promise<void> {
-  try {
-    await write;
-  } catch (cause) {
-    throw new StorageWriteError(key, cause);
+  private async awaitWrite(
+    key: StoredKey,
+    write: Promise<void>,
+  ): Promise<void> {
+    // AsyncStorage keeps a refused change in memory and can persist it with a later write. After a
+    // failure the stored value is therefore unknown, and the next save must write the key again.
+    this.savedValues.delete(key);
+    try {
+      await write;
+    } catch (cause) {
+      throw new StorageWriteError(key, cause);
+    }
   }
 }
